@@ -1,0 +1,33 @@
+import { agendaRoutes } from '../agenda/routes.ts';
+import { authRoutes } from '../auth/routes.ts';
+import { authCleanupJob } from '../auth/service.ts';
+import { eventRoutes } from '../events/routes.ts';
+import { eventDeleteMessage, eventUpdateMessage } from '../events/schemas.ts';
+import type { Area } from '../index.ts';
+import { registrationRoutes } from '../registrations/routes.ts';
+import { registrationUpdateMessage } from '../registrations/schemas.ts';
+import { scheduleUpdateMessage } from '../schedule/schemas.ts';
+import { sessionRoutes } from '../schedule/sessionRoutes.ts';
+import { speakerRoutes } from '../schedule/speakerRoutes.ts';
+import { systemRoutes } from '../system/routes.ts';
+import { userRoutes } from '../users/routes.ts';
+
+export const coreArea: Area = {
+  routes: [
+    ...systemRoutes,
+    ...sessionRoutes,
+    ...speakerRoutes,
+    ...agendaRoutes,
+    ...eventRoutes,
+    ...registrationRoutes,
+    ...userRoutes,
+    ...authRoutes,
+  ],
+  socketMessages: [
+    eventUpdateMessage,
+    eventDeleteMessage,
+    registrationUpdateMessage,
+    scheduleUpdateMessage,
+  ],
+  jobs: [authCleanupJob],
+};

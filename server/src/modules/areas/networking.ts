@@ -1,0 +1,3 @@
+import type { Area } from '../index.ts';
+
+export const networkingArea: Area = { routes: [], socketMessages: [], jobs: [] };

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { userAccess } from '../../http/access.ts';
+import { defineRoute } from '../../http/defineRoute.ts';
+import { createListSchema } from '../../http/fields.ts';
+import { profileInputSchema, profileSchema } from './schemas.ts';
+import { getUser, listChapters, serializeUser, updateProfile } from './service.ts';
+
+export const userRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/me',
+    operationId: 'getProfile',
+    summary: "The caller's profile",
+    access: userAccess,
+    response: profileSchema,
+    handler: async (context, { user }) => serializeUser(await getUser(context, user.id)),
+  }),
+
+  defineRoute({
+    method: 'put',
+    path: '/me',
+    operationId: 'updateProfile',
+    summary: "Save the caller's profile; omitted optional fields are unchanged",
+    access: userAccess,
+    body: profileInputSchema,
+    response: profileSchema,
+    handler: async (context, { user, body }) =>
+      serializeUser(await updateProfile(context, user.id, body)),
+  }),
+
+  defineRoute({
+    method: 'get',
+    path: '/chapters',
+    operationId: 'listChapters',
+    summary: 'Chapter names in use, most used first',
+    access: userAccess,
+    response: createListSchema(z.string()),
+    handler: async (context) => ({ items: await listChapters(context) }),
+  }),
+];
