@@ -1,3 +1,8 @@
+import { challengeCompleteMessage } from '../challenges/schemas.ts';
 import type { Area } from '../index.ts';
 
-export const networkingArea: Area = { routes: [], socketMessages: [], jobs: [] };
+export const networkingArea: Area = {
+  routes: [],
+  socketMessages: [challengeCompleteMessage],
+  jobs: [],
+};
