@@ -1,3 +1,27 @@
+CREATE TABLE "announcement_reads" (
+	"user_id" uuid NOT NULL,
+	"announcement_id" uuid NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "announcement_reads_user_id_announcement_id_pk" PRIMARY KEY("user_id","announcement_id")
+);
+--> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"image_media_id" uuid,
+	"link" jsonb,
+	"target_type" text NOT NULL,
+	"target_id" uuid,
+	"recipient_count" integer NOT NULL,
+	"idempotency_key" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"retracted_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "announcements_eventId_idempotencyKey_unique" UNIQUE("event_id","idempotency_key")
+);
+--> statement-breakpoint
 CREATE TABLE "session_attendances" (
 	"session_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -78,6 +102,14 @@ CREATE TABLE "connections" (
 	CONSTRAINT "connections_distinct_members" CHECK ("connections"."requester_id" <> "connections"."addressee_id")
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"file_media_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "drawing_wins" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -155,6 +187,12 @@ CREATE TABLE "media" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"grant_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"push_token" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -162,6 +200,7 @@ CREATE TABLE "notifications" (
 	"kind" text NOT NULL,
 	"payload" jsonb NOT NULL,
 	"actor_id" uuid,
+	"deduplication_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"read_at" timestamp (3) with time zone
 );
@@ -295,6 +334,17 @@ CREATE TABLE "virtual_rooms" (
 	"url" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sponsors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"tier" text NOT NULL,
+	"logo_media_id" uuid,
+	"description" text DEFAULT '' NOT NULL,
+	"links" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "survey_responses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -339,6 +389,11 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_authSubject_unique" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_image_media_id_media_id_fk" FOREIGN KEY ("image_media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_target_id_sessions_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_attendances" ADD CONSTRAINT "session_attendances_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_attendances" ADD CONSTRAINT "session_attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_attendances" ADD CONSTRAINT "session_attendances_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -355,6 +410,8 @@ ALTER TABLE "points_ledger" ADD CONSTRAINT "points_ledger_challenge_id_challenge
 ALTER TABLE "connections" ADD CONSTRAINT "connections_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_file_media_id_media_id_fk" FOREIGN KEY ("file_media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drawing_wins" ADD CONSTRAINT "drawing_wins_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drawing_wins" ADD CONSTRAINT "drawing_wins_drawing_id_drawings_id_fk" FOREIGN KEY ("drawing_id") REFERENCES "public"."drawings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drawing_wins" ADD CONSTRAINT "drawing_wins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -364,6 +421,8 @@ ALTER TABLE "member_removals" ADD CONSTRAINT "member_removals_event_id_events_id
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_grant_id_access_grants_id_fk" FOREIGN KEY ("grant_id") REFERENCES "public"."access_grants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -394,6 +453,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_virtual_room_id_virtual_rooms_id
 ALTER TABLE "speakers" ADD CONSTRAINT "speakers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speakers" ADD CONSTRAINT "speakers_photo_media_id_media_id_fk" FOREIGN KEY ("photo_media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "virtual_rooms" ADD CONSTRAINT "virtual_rooms_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sponsors" ADD CONSTRAINT "sponsors_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sponsors" ADD CONSTRAINT "sponsors_logo_media_id_media_id_fk" FOREIGN KEY ("logo_media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "survey_responses" ADD CONSTRAINT "survey_responses_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "survey_responses" ADD CONSTRAINT "survey_responses_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "survey_responses" ADD CONSTRAINT "survey_responses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -402,6 +463,9 @@ ALTER TABLE "surveys" ADD CONSTRAINT "surveys_session_id_sessions_id_fk" FOREIGN
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_photo_media_id_media_id_fk" FOREIGN KEY ("photo_media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "announcement_reads_announcement_id_index" ON "announcement_reads" USING btree ("announcement_id");--> statement-breakpoint
+CREATE INDEX "announcements_image_media_id_index" ON "announcements" USING btree ("image_media_id");--> statement-breakpoint
+CREATE INDEX "announcements_target_id_index" ON "announcements" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "session_attendances_user_id_event_id_index" ON "session_attendances" USING btree ("user_id","event_id");--> statement-breakpoint
 CREATE INDEX "access_grants_user_id_index" ON "access_grants" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "challenge_progress_user_id_event_id_index" ON "challenge_progress" USING btree ("user_id","event_id");--> statement-breakpoint
@@ -412,6 +476,8 @@ CREATE INDEX "points_ledger_event_id_index" ON "points_ledger" USING btree ("eve
 CREATE UNIQUE INDEX "connections_unordered_pair" ON "connections" USING btree ("event_id",least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
 CREATE INDEX "connections_requester_id_event_id_index" ON "connections" USING btree ("requester_id","event_id");--> statement-breakpoint
 CREATE INDEX "connections_addressee_id_event_id_index" ON "connections" USING btree ("addressee_id","event_id");--> statement-breakpoint
+CREATE INDEX "documents_event_id_index" ON "documents" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "documents_file_media_id_index" ON "documents" USING btree ("file_media_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "drawing_wins_one_per_drawing" ON "drawing_wins" USING btree ("drawing_id") WHERE "drawing_wins"."voided_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "drawing_wins_one_per_member" ON "drawing_wins" USING btree ("event_id","user_id") WHERE "drawing_wins"."voided_at" is null;--> statement-breakpoint
 CREATE INDEX "drawing_wins_drawing_id_index" ON "drawing_wins" USING btree ("drawing_id");--> statement-breakpoint
@@ -419,8 +485,11 @@ CREATE INDEX "drawing_wins_user_id_index" ON "drawing_wins" USING btree ("user_i
 CREATE INDEX "drawings_event_id_index" ON "drawings" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "registrations_user_id_index" ON "registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_push_token_index" ON "devices" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_user_id_deduplication_key_index" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
 CREATE INDEX "content_pages_event_id_index" ON "content_pages" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "content_pages_image_media_id_index" ON "content_pages" USING btree ("image_media_id");--> statement-breakpoint
 CREATE INDEX "poll_votes_user_id_index" ON "poll_votes" USING btree ("user_id");--> statement-breakpoint
@@ -439,6 +508,8 @@ CREATE INDEX "sessions_event_id_starts_at_index" ON "sessions" USING btree ("eve
 CREATE INDEX "sessions_starts_at_index" ON "sessions" USING btree ("starts_at");--> statement-breakpoint
 CREATE INDEX "speakers_event_id_index" ON "speakers" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "speakers_photo_media_id_index" ON "speakers" USING btree ("photo_media_id");--> statement-breakpoint
+CREATE INDEX "sponsors_event_id_index" ON "sponsors" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "sponsors_logo_media_id_index" ON "sponsors" USING btree ("logo_media_id");--> statement-breakpoint
 CREATE INDEX "survey_responses_user_id_index" ON "survey_responses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "surveys_event_id_index" ON "surveys" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "surveys_session_id_index" ON "surveys" USING btree ("session_id");--> statement-breakpoint

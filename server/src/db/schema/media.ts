@@ -2,7 +2,15 @@ import { type AnyPgColumn, index, integer, pgTable, text, uuid } from 'drizzle-o
 import { idColumn, instantColumn } from '../columns.ts';
 import { users } from './users.ts';
 
-export const MEDIA_PURPOSES = ['profile_photo', 'event_banner', 'speaker_photo'] as const;
+export const MEDIA_PURPOSES = [
+  'profile_photo',
+  'event_banner',
+  'speaker_photo',
+  'sponsor_logo',
+  'page_image',
+  'announcement_image',
+  'document',
+] as const;
 
 export const media = pgTable(
   'media',

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { sessions } from '../../db/schema/schedule.ts';
 import { allowMembersOf, eventMemberAccess } from '../../http/access.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
+import { defineRoute, RawResponse } from '../../http/defineRoute.ts';
 import { createListSchema } from '../../http/fields.ts';
+import { createAgendaCalendar } from './calendar.ts';
 import { addAgendaItem, listAgendaItems, removeAgendaItem } from './service.ts';
 
 const agendaItemSchema = z
@@ -25,12 +26,25 @@ export const agendaRoutes = [
   }),
 
   defineRoute({
+    method: 'get',
+    path: '/events/{eventId}/agenda.ics',
+    operationId: 'exportAgenda',
+    summary: "The caller's starred sessions as an iCalendar file",
+    access: eventMemberAccess,
+    contentType: 'text/calendar',
+    async handler(context, { user, event }) {
+      const calendar = await createAgendaCalendar(context, user.id, event);
+      return new RawResponse((response) => response.attachment('agenda.ics').send(calendar));
+    },
+  }),
+
+  defineRoute({
     method: 'put',
     path: '/agenda-items/{sessionId}',
     operationId: 'addAgendaItem',
     summary: 'Star a session; idempotent',
     access: sessionMemberAccess,
-    handler: (context, { user, resource }) => addAgendaItem(context, user.id, resource.id),
+    handler: (context, { user, resource }) => addAgendaItem(context, user.id, resource),
   }),
 
   defineRoute({

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
-import { agendaItems, sessions } from '../../db/schema/schedule.ts';
+import { agendaItems, type Session, sessions } from '../../db/schema/schedule.ts';
+import { isReminderDue, sendDueReminders } from './reminders.ts';
 
 export function listAgendaItems({ database }: Context, userId: string, eventId: string) {
   return database
@@ -11,8 +12,14 @@ export function listAgendaItems({ database }: Context, userId: string, eventId: 
     .orderBy(sessions.startsAt, sessions.id);
 }
 
-export async function addAgendaItem({ database }: Context, userId: string, sessionId: string) {
-  await database.insert(agendaItems).values({ userId, sessionId }).onConflictDoNothing();
+/** Starring a session whose reminder is already due sends that reminder at once. */
+export async function addAgendaItem(context: Context, userId: string, session: Session) {
+  await context.database
+    .insert(agendaItems)
+    .values({ userId, sessionId: session.id })
+    .onConflictDoNothing();
+  if (isReminderDue(context, session))
+    await sendDueReminders(context, eq(agendaItems.userId, userId));
 }
 
 export async function removeAgendaItem({ database }: Context, userId: string, sessionId: string) {

@@ -1,13 +1,18 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.ts';
 import { matchAnyId } from '../../db/queries.ts';
+import { announcements } from '../../db/schema/announcements.ts';
+import { documents } from '../../db/schema/documents.ts';
 import { events, registrations } from '../../db/schema/events.ts';
 import { type Media, media, type MediaPurpose } from '../../db/schema/media.ts';
+import { contentPages } from '../../db/schema/pages.ts';
 import { speakers } from '../../db/schema/schedule.ts';
+import { sponsors } from '../../db/schema/sponsors.ts';
 import { users } from '../../db/schema/users.ts';
 import { isStaff } from '../../http/access.ts';
 import { ApiError } from '../../http/errors.ts';
+import { matchReceivedAnnouncements } from '../announcements/audience.ts';
 import type { Account } from '../auth/accounts.ts';
 import { parseMediaUrl } from './schemas.ts';
 
@@ -18,10 +23,23 @@ interface AttachmentRule {
   matchReadableRows(account: Account): SQL | undefined;
 }
 
-function matchJoinedEvents(eventIdColumn: PgColumn, account: Account): SQL {
+function matchJoinedEvents(eventIdColumn: PgColumn, account: Pick<Account, 'registrations'>): SQL {
   return matchAnyId(
     eventIdColumn,
     account.registrations.map(({ eventId }) => eventId),
+  );
+}
+
+function matchReadablePages({ registrations }: Account): SQL | undefined {
+  const inPersonRegistrations = registrations.filter(
+    ({ attendanceMode }) => attendanceMode === 'in_person',
+  );
+  return or(
+    matchJoinedEvents(contentPages.eventId, { registrations: inPersonRegistrations }),
+    and(
+      matchJoinedEvents(contentPages.eventId, { registrations }),
+      eq(contentPages.inPersonOnly, false),
+    ),
   );
 }
 
@@ -40,6 +58,19 @@ export const ATTACHMENT_RULES: Record<MediaPurpose, AttachmentRule> = {
   speaker_photo: {
     column: speakers.photoMediaId,
     matchReadableRows: (account) => matchJoinedEvents(speakers.eventId, account),
+  },
+  sponsor_logo: {
+    column: sponsors.logoMediaId,
+    matchReadableRows: (account) => matchJoinedEvents(sponsors.eventId, account),
+  },
+  page_image: { column: contentPages.imageMediaId, matchReadableRows: matchReadablePages },
+  announcement_image: {
+    column: announcements.imageMediaId,
+    matchReadableRows: ({ user }) => matchReceivedAnnouncements(user.id),
+  },
+  document: {
+    column: documents.fileMediaId,
+    matchReadableRows: (account) => matchJoinedEvents(documents.eventId, account),
   },
 };
 

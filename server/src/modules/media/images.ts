@@ -3,12 +3,19 @@ import sharp from 'sharp';
 import { ApiError } from '../../http/errors.ts';
 import { MEGABYTE } from '../../http/input.ts';
 
-export const MAX_IMAGE_BYTES = 15 * MEGABYTE;
+const MAX_IMAGE_BYTES = 15 * MEGABYTE;
 const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
 /** Large enough for the labels on a venue map to stay legible when zoomed. */
 const MAX_IMAGE_EDGE_PIXELS = 3072;
 const THUMBNAIL_EDGE_PIXELS = 320;
-const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+export const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+/** Identifies a file by its content; the name and declared type of an upload are ignored. */
+export async function detectMimeType(upload: Buffer): Promise<string> {
+  // file-type throws on some truncated containers.
+  const fileType = await fileTypeFromBuffer(upload).catch(() => undefined);
+  return fileType?.mime ?? 'unknown';
+}
 
 function throwDecodeError(error: Error): never {
   throw new ApiError('unsupported_file_type', `file is not a decodable image: ${error.message}`);
@@ -28,7 +35,7 @@ export async function processImage(upload: Buffer) {
   if (upload.length > MAX_IMAGE_BYTES) {
     throw new ApiError('payload_too_large', `An image must not exceed ${MAX_IMAGE_BYTES} bytes`);
   }
-  const mimeType = (await fileTypeFromBuffer(upload))?.mime ?? 'unknown';
+  const mimeType = await detectMimeType(upload);
   if (!IMAGE_MIME_TYPES.includes(mimeType)) {
     throw new ApiError('unsupported_file_type', `file type ${mimeType} is not JPEG, PNG or WebP`);
   }

@@ -2,7 +2,7 @@ import { events } from '../../db/schema/events.ts';
 import { assertStaff, authorizeResource, userAccess } from '../../http/access.ts';
 import { defineRoute, RawResponse } from '../../http/defineRoute.ts';
 import { defineRateLimit } from '../../http/rateLimit.ts';
-import { MAX_IMAGE_BYTES } from './images.ts';
+import { MAX_DOCUMENT_BYTES } from './documents.ts';
 import { formatMediaUrl, mediaQuerySchema, uploadFieldsSchema, uploadSchema } from './schemas.ts';
 import { getReadableMedia, getThumbnailKey, storeUpload } from './service.ts';
 
@@ -24,7 +24,7 @@ export const mediaRoutes = [
     operationId: 'uploadMedia',
     summary: 'Upload a file; every purpose but `profile_photo` needs the staff role',
     access: userAccess,
-    maxFileBytes: MAX_IMAGE_BYTES,
+    maxFileBytes: MAX_DOCUMENT_BYTES,
     body: uploadFieldsSchema,
     status: 201,
     response: uploadSchema,

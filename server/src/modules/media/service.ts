@@ -6,6 +6,7 @@ import { type Media, media } from '../../db/schema/media.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { Account } from '../auth/accounts.ts';
 import { canReadMedia } from './attachments.ts';
+import { processDocument } from './documents.ts';
 import { processImage } from './images.ts';
 
 export function getThumbnailKey(mediaId: string): string {
@@ -17,7 +18,8 @@ export async function storeUpload(
   upload: Buffer,
   fields: Pick<typeof media.$inferInsert, 'purpose' | 'uploaderId' | 'eventId'>,
 ): Promise<Media> {
-  const { content, thumbnail, mimeType } = await processImage(upload);
+  const processFile = fields.purpose === 'document' ? processDocument : processImage;
+  const { content, thumbnail, mimeType } = await processFile(upload);
   const id = randomUUID();
   // The row comes first: the cleanup job finds files only through their rows.
   const rows = await database
@@ -25,7 +27,7 @@ export async function storeUpload(
     .values({ ...fields, id, mimeType, sizeBytes: content.length, createdAt: clock.now() })
     .returning();
   await mediaStore.writeFile(id, content);
-  await mediaStore.writeFile(getThumbnailKey(id), thumbnail);
+  if (thumbnail) await mediaStore.writeFile(getThumbnailKey(id), thumbnail);
   return getFirstRow(rows);
 }
 

@@ -5,7 +5,7 @@ import { notifications } from '../../db/schema/notifications.ts';
 
 export type NotificationInput = Pick<
   typeof notifications.$inferInsert,
-  'userId' | 'eventId' | 'kind' | 'payload' | 'actorId'
+  'userId' | 'eventId' | 'kind' | 'payload' | 'actorId' | 'deduplicationKey'
 >;
 
 /** Stores notifications in their recipients' feeds and pushes them after commit. */
@@ -15,6 +15,7 @@ export async function createNotifications(context: Context, inputs: Notification
     const rows = await context.database
       .insert(notifications)
       .values(batch.map((input) => ({ ...input, createdAt })))
+      .onConflictDoNothing()
       .returning();
     context.runAfterCommit(() =>
       context.pushGateway.sendNotifications(context.parent ?? context, rows),
