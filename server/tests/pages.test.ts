@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { comments } from '../src/db/schema/posts.ts';
 import {
   createTestEvent,
   createTestMember,
@@ -6,6 +7,7 @@ import {
   uploadTestImage,
 } from './support/factories.ts';
 import { connectTestSocket } from './support/sockets.ts';
+import { clock, database } from './support/testServer.ts';
 
 const staff = await createTestStaff();
 
@@ -105,4 +107,16 @@ it('refuses a stale edit', async () => {
   expect(
     (await staff.api.patch(`/pages/${page.id}`).send({ title: 'Second', version: 1 })).status,
   ).toBe(409);
+});
+
+it("counts a page's own comments, without the hidden ones", async () => {
+  const event = await createTestEvent();
+  const { body: page } = await createPage(event);
+  await createPage(event);
+  const comment = { eventId: event.id, pageId: page.id, body: 'Thanks', createdAt: clock.now() };
+  await database.insert(comments).values([comment, comment, { ...comment, hidden: true }]);
+
+  const { body } = await staff.api.get(`/events/${event.id}/pages`);
+
+  expect(body.items.map(({ commentCount }) => commentCount)).toEqual([2, 0]);
 });

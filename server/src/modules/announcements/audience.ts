@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { type Announcement, announcements } from '../../db/schema/announcements.ts';
 import { sessionAttendances } from '../../db/schema/attendance.ts';
@@ -33,7 +33,7 @@ export async function listRecipientIds({ database }: Context, audience: Audience
 }
 
 /** Matches the announcements whose audience includes the user now, whenever they were sent. */
-export function matchReceivedAnnouncements(userId: string): SQL {
+export function matchReceivedAnnouncements(userId: string | Placeholder): SQL {
   return sql`${announcements.retractedAt} is null and exists (
     select from ${registrations}
     where ${registrations.userId} = ${userId} and ${matchRecipients(announcements)})`;

@@ -1,114 +1,137 @@
-import { and, desc, eq, isNull, notExists, type SQL, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
-import { orderBy } from 'es-toolkit';
-import { type Context, runTransaction } from '../../context.ts';
+import { and, desc, eq, isNull, type Placeholder, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
+import { type Context, defineInstanceState, runTransaction } from '../../context.ts';
 import { matchAnyId } from '../../db/queries.ts';
 import { announcementReads, announcements } from '../../db/schema/announcements.ts';
-import { notifications } from '../../db/schema/notifications.ts';
+import { type Notification, notifications } from '../../db/schema/notifications.ts';
 import { createPage } from '../../http/pagination.ts';
 import { matchReceivedAnnouncements } from '../announcements/audience.ts';
 import { formatMediaUrl } from '../media/schemas.ts';
-import type { FeedQuery, ReadReceipt } from './schemas.ts';
+import type { FeedQuery, NotificationPayload, ReadReceipt } from './schemas.ts';
 
 const PAGE_SIZE = 30;
 
-/** A feed is the user's own notifications merged with the announcements addressed to him. */
-function createFeedConditions(
-  { database }: Context,
-  userId: string,
-  { eventId, ids }: ReadReceipt,
-) {
-  const matchScope = (table: typeof notifications | typeof announcements) =>
-    and(eventId ? eq(table.eventId, eventId) : undefined, ids && matchAnyId(table.id, ids));
-  const isOwnNotification = and(eq(notifications.userId, userId), matchScope(notifications));
-  const isOwnAnnouncement = and(matchReceivedAnnouncements(userId), matchScope(announcements));
-  const isOwnRead = and(
-    eq(announcementReads.userId, userId),
-    eq(announcementReads.announcementId, announcements.id),
-  );
-  return {
-    isOwnNotification,
-    isOwnAnnouncement,
-    isOwnRead,
-    isUnreadNotification: and(isOwnNotification, isNull(notifications.readAt)),
-    isUnreadAnnouncement: and(
-      isOwnAnnouncement,
-      notExists(database.select().from(announcementReads).where(isOwnRead)),
-    ),
-  };
+type FeedTable = typeof notifications | typeof announcements;
+
+/** A null `eventId` matches every event. */
+function matchEvent(table: FeedTable, eventId: Placeholder | string | null) {
+  return sql`${table.eventId} = coalesce(${eventId}, ${table.eventId})`;
 }
 
-function matchRowsBefore(
-  instant: PgColumn,
-  id: PgColumn,
-  cursor: FeedQuery['cursor'],
-): SQL | undefined {
-  return cursor && sql`(${instant}, ${id}) < (${cursor[0]}::timestamptz, ${cursor[1]}::uuid)`;
-}
+/** A feed is the user's own notifications merged with the announcements addressed to him. */
+const getFeedQuery = defineInstanceState(({ database }) => {
+  const userId = sql.placeholder('userId');
+  const eventId = sql.placeholder('eventId');
+  const notificationItems = database
+    .select({
+      id: notifications.id,
+      eventId: notifications.eventId,
+      kind: sql<Notification['kind']>`${notifications.kind}`.as('kind'),
+      payload: sql<NotificationPayload>`${notifications.payload}`.as('payload'),
+      imageMediaId: sql<string | null>`null::uuid`.as('image_media_id'),
+      createdAt: notifications.createdAt,
+      readAt: notifications.readAt,
+    })
+    .from(notifications)
+    .where(and(eq(notifications.userId, userId), matchEvent(notifications, eventId)));
+  const announcementItems = database
+    .select({
+      id: announcements.id,
+      eventId: announcements.eventId,
+      kind: sql<Notification['kind']>`'announcement'`.as('kind'),
+      payload: sql<NotificationPayload>`jsonb_build_object(
+        'title', ${announcements.title}, 'body', ${announcements.body}, 'link', ${announcements.link})`.as(
+        'payload',
+      ),
+      imageMediaId: sql<string | null>`${announcements.imageMediaId}`.as('image_media_id'),
+      createdAt: announcements.sentAt,
+      readAt: announcementReads.readAt,
+    })
+    .from(announcements)
+    .leftJoin(
+      announcementReads,
+      and(
+        eq(announcementReads.userId, userId),
+        eq(announcementReads.announcementId, announcements.id),
+      ),
+    )
+    .where(and(matchReceivedAnnouncements(userId), matchEvent(announcements, eventId)));
+
+  const feed = database.$with('feed').as(unionAll(notificationItems, announcementItems));
+  const isAfterCursor = sql`(${feed.createdAt}, ${feed.id}) <
+    (coalesce(${sql.placeholder('cursorInstant')}, 'infinity'::timestamptz), ${sql.placeholder('cursorId')}::uuid)`;
+  const page = database
+    .select()
+    .from(feed)
+    .where(isAfterCursor)
+    .orderBy(desc(feed.createdAt), desc(feed.id))
+    .limit(PAGE_SIZE + 1)
+    .as('page');
+  const unread = database
+    .select({ total: sql<number>`count(*)::int`.as('total') })
+    .from(feed)
+    .where(isNull(feed.readAt))
+    .as('unread');
+  // The left join returns the count also when the page is empty.
+  return database
+    .with(feed)
+    .select()
+    .from(unread)
+    .leftJoin(page, sql`true`)
+    .orderBy(desc(page.createdAt), desc(page.id))
+    .prepare('get_feed');
+});
 
 export async function getFeed(context: Context, userId: string, { eventId, cursor }: FeedQuery) {
-  const { database } = context;
-  const conditions = createFeedConditions(context, userId, { eventId });
-  const [notificationRows, announcementRows, unreadCounts] = await Promise.all([
-    database
-      .select()
-      .from(notifications)
-      .where(
-        and(
-          conditions.isOwnNotification,
-          matchRowsBefore(notifications.createdAt, notifications.id, cursor),
-        ),
-      )
-      .orderBy(desc(notifications.createdAt), desc(notifications.id))
-      .limit(PAGE_SIZE + 1),
-    database
-      .select({ announcement: announcements, readAt: announcementReads.readAt })
-      .from(announcements)
-      .leftJoin(announcementReads, conditions.isOwnRead)
-      .where(
-        and(
-          conditions.isOwnAnnouncement,
-          matchRowsBefore(announcements.sentAt, announcements.id, cursor),
-        ),
-      )
-      .orderBy(desc(announcements.sentAt), desc(announcements.id))
-      .limit(PAGE_SIZE + 1),
-    database.execute<{ total: number }>(sql`select (
-      ${database.$count(notifications, conditions.isUnreadNotification)} +
-      ${database.$count(announcements, conditions.isUnreadAnnouncement)})::int as total`),
-  ]);
-  const announcementItems = announcementRows.map(({ announcement, readAt }) => ({
-    id: announcement.id,
-    eventId: announcement.eventId,
-    kind: 'announcement' as const,
-    payload: { ...announcement, imageUrl: formatMediaUrl(announcement.imageMediaId) },
-    createdAt: announcement.sentAt,
-    readAt,
-  }));
-  const items = orderBy(
-    [...notificationRows, ...announcementItems],
-    ['createdAt', 'id'],
-    ['desc', 'desc'],
+  const rows = await getFeedQuery(context).execute({
+    userId,
+    eventId: eventId ?? null,
+    cursorInstant: cursor?.[0] ?? null,
+    cursorId: cursor?.[1] ?? null,
+  });
+  const items = rows.flatMap(({ page: item }) =>
+    item?.id
+      ? {
+          ...item,
+          payload: {
+            ...item.payload,
+            imageUrl: formatMediaUrl(item.imageMediaId) ?? item.payload.imageUrl,
+          },
+        }
+      : [],
   );
   return {
     ...createPage(items, PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]),
-    unreadCount: unreadCounts.rows[0]?.total ?? 0,
+    unreadCount: rows[0]?.unread.total ?? 0,
   };
 }
 
 /** Ids that are not in the user's feed are ignored. */
-export function markNotificationsRead(context: Context, userId: string, receipt: ReadReceipt) {
-  return runTransaction(context, async (context) => {
-    const { database } = context;
-    const readAt = context.clock.now();
-    const conditions = createFeedConditions(context, userId, receipt);
-    await database.update(notifications).set({ readAt }).where(conditions.isUnreadNotification);
+export function markNotificationsRead(
+  context: Context,
+  userId: string,
+  { eventId, ids }: ReadReceipt,
+) {
+  const matchReceipt = (table: FeedTable) =>
+    and(matchEvent(table, eventId ?? null), ids && matchAnyId(table.id, ids));
+  return runTransaction(context, async ({ database, clock }) => {
+    const readAt = clock.now();
+    await database
+      .update(notifications)
+      .set({ readAt })
+      .where(
+        and(
+          eq(notifications.userId, userId),
+          isNull(notifications.readAt),
+          matchReceipt(notifications),
+        ),
+      );
     await database
       .insert(announcementReads)
       .select(
         sql`
         select ${userId}::uuid, ${announcements.id}, ${readAt}::timestamptz from ${announcements}
-        where ${conditions.isUnreadAnnouncement}`,
+        where ${matchReceivedAnnouncements(userId)} and ${matchReceipt(announcements)}`,
       )
       .onConflictDoNothing();
   });

@@ -27,6 +27,7 @@ export const pageSchema = z
     category: z.string().nullable(),
     distanceText: z.string().nullable(),
     day: z.string().nullable().describe("yyyy-MM-dd in the event's time zone."),
+    commentCount: z.int().describe('Excludes hidden comments.'),
     version: z.int(),
   })
   .meta({ id: 'ContentPage' });

@@ -8,6 +8,7 @@ import {
   updateVersionedRow,
 } from '../../db/queries.ts';
 import { type ContentPage, contentPages } from '../../db/schema/pages.ts';
+import { comments } from '../../db/schema/posts.ts';
 import { canViewInPersonContent, type EventActor } from '../../http/access.ts';
 import { createValidationError } from '../../http/errors.ts';
 import { broadcastMessage } from '../../realtime/messages.ts';
@@ -24,8 +25,10 @@ import {
 } from './schemas.ts';
 
 async function selectPages({ database }: Context, condition: SQL | undefined) {
+  const isVisibleComment = and(eq(comments.pageId, contentPages.id), eq(comments.hidden, false));
+  const commentCount = database.$count(comments, isVisibleComment);
   const rows = await database
-    .select({ ...getTableColumns(contentPages) })
+    .select({ ...getTableColumns(contentPages), commentCount })
     .from(contentPages)
     .where(condition)
     .orderBy(contentPages.sortOrder, contentPages.id);
