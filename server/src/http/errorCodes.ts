@@ -26,6 +26,19 @@ export const STATUS_BY_ERROR_CODE = {
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,
+
+  self_connection: 400,
+  badge_code_required: 400,
+  badge_scan_not_allowed: 403,
+  badge_owner_not_on_site: 403,
+  addressee_required: 403,
+  scan_code_not_found: 404,
+  different_event: 409,
+  member_is_remote: 409,
+  session_check_in_closed: 409,
+  connection_not_pending: 409,
+  no_eligible_members: 409,
+  own_role_locked: 409,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

@@ -1,3 +1,4 @@
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from '../columns.ts';
 import { mediaIdColumn } from './media.ts';
@@ -9,6 +10,9 @@ export interface SocialLink {
   type: (typeof SOCIAL_LINK_TYPES)[number];
   url: string;
 }
+
+/** Orders members by name, ignoring case and accents. Truncated to keep page cursors short. */
+export const getNameSortKey = (searchText: SQLWrapper) => sql<string>`left(${searchText}, 60)`;
 
 export const users = pgTable(
   'users',
@@ -33,6 +37,7 @@ export const users = pgTable(
   (table) => [
     index().using('gin', table.searchText.op('gin_trgm_ops')),
     index().on(table.photoMediaId),
+    index('users_name_order').on(getNameSortKey(table.searchText), table.id),
   ],
 );
 

@@ -1,10 +1,13 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 import { type Context, runTransaction } from '../../context.ts';
+import { sessionAttendances } from '../../db/schema/attendance.ts';
+import { challengeProgress, pointsLedger } from '../../db/schema/challenges.ts';
 import { memberRemovals, type Registration, registrations } from '../../db/schema/events.ts';
 import { notifications } from '../../db/schema/notifications.ts';
 import { agendaItems, sessions } from '../../db/schema/schedule.ts';
 import { disconnectSockets } from '../../realtime/messages.ts';
 import { rooms } from '../../realtime/rooms.ts';
+import { deleteMemberConnections } from '../connections/service.ts';
 import { getSubjectHash } from './service.ts';
 
 /** Deletes a registration with the member's data in that event, and bars him from rejoining. */
@@ -13,7 +16,16 @@ export function removeMember(context: Context, { id, eventId, userId }: Registra
     const { database } = context;
     const subjectHash = await getSubjectHash(context, userId);
     await database.insert(memberRemovals).values({ eventId, subjectHash }).onConflictDoNothing();
+
+    const deleteMemberRows = (
+      table: typeof sessionAttendances | typeof challengeProgress | typeof pointsLedger,
+    ) => database.delete(table).where(and(eq(table.eventId, eventId), eq(table.userId, userId)));
+    // Attendance before the registration: the lock order of every write that records attendance.
+    await deleteMemberRows(sessionAttendances);
     await database.delete(registrations).where(eq(registrations.id, id));
+    await deleteMemberRows(challengeProgress);
+    await deleteMemberRows(pointsLedger);
+    await deleteMemberConnections(context, eventId, userId);
 
     const sessionIds = database
       .select({ id: sessions.id })
@@ -22,9 +34,10 @@ export function removeMember(context: Context, { id, eventId, userId }: Registra
     await database
       .delete(agendaItems)
       .where(and(eq(agendaItems.userId, userId), inArray(agendaItems.sessionId, sessionIds)));
+    const concernsMember = or(eq(notifications.userId, userId), eq(notifications.actorId, userId));
     await database
       .delete(notifications)
-      .where(and(eq(notifications.userId, userId), eq(notifications.eventId, eventId)));
+      .where(and(eq(notifications.eventId, eventId), concernsMember));
     disconnectSockets(context, rooms.user(userId));
   });
 }

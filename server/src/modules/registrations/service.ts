@@ -17,6 +17,7 @@ import { rooms } from '../../realtime/rooms.ts';
 import { generateScanCode, normalizeTypedCode } from '../../utils/codes.ts';
 import type { Account } from '../auth/accounts.ts';
 import { hashAuthSubject } from '../auth/tokens.ts';
+import { updateChallengeProgress } from '../challenges/progress.ts';
 import { getUser } from '../users/service.ts';
 import { registrationUpdateMessage } from './schemas.ts';
 
@@ -131,7 +132,10 @@ export async function changeAttendanceMode(
     if (!updatedRegistration) {
       throw new ApiError('attendance_mode_locked', `registration ${registration.id} is checked in`);
     }
-    disconnectSockets(context, rooms.user(registration.userId));
+    const { eventId, userId } = registration;
+    // Earlier activity may complete a challenge that only the new mode is offered.
+    await updateChallengeProgress(context, { eventId, userIds: [userId] });
+    disconnectSockets(context, rooms.user(userId));
     return updatedRegistration;
   });
 }
