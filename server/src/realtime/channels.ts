@@ -5,6 +5,8 @@ import { sessions } from '../db/schema/schedule.ts';
 import { authorizeResource, isStaff } from '../http/access.ts';
 import { idSchema } from '../http/fields.ts';
 import type { Account } from '../modules/auth/accounts.ts';
+import { pollSnapshots } from '../modules/polls/snapshots.ts';
+import { upvoteSnapshots } from '../modules/questions/broadcasts.ts';
 import { rooms } from './rooms.ts';
 
 export const channelSchema = z.object({ type: z.enum(['event', 'session']), id: idSchema });
@@ -21,6 +23,8 @@ async function listEventRooms(context: Context, account: Account, eventId: strin
 
 async function listSessionRooms(context: Context, account: Account, sessionId: string) {
   await authorizeResource(context, account, sessions, sessionId);
+  pollSnapshots.subscribe(context);
+  upvoteSnapshots.subscribe(context);
   const roomNames = [rooms.session(sessionId)];
   if (isStaff(account)) roomNames.push(rooms.sessionStaff(sessionId));
   return roomNames;
