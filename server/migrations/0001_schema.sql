@@ -516,4 +516,4 @@ CREATE INDEX "surveys_session_id_index" ON "surveys" USING btree ("session_id");
 CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "users_search_text_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_photo_media_id_index" ON "users" USING btree ("photo_media_id");--> statement-breakpoint
-CREATE INDEX "users_name_order" ON "users" USING btree (left("search_text", 60),"id");
+CREATE INDEX "users_name_order" ON "users" USING btree ((left("search_text", 60) collate "C"),"id");

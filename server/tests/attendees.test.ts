@@ -19,11 +19,14 @@ const jose = await createTestMember(event, {
 await createTestMember(await createTestEvent(), { displayName: 'José Martín' });
 
 describe('directory', () => {
-  it.each(['jose mart', 'MARTÍNEZ josé', 'epsil', 'mentoring'])('finds by "%s"', async (search) => {
-    const { items } = await getEventResource(viewer, `attendees?search=${encodeURI(search)}`);
+  it.each(['jose mart', 'jo m ez', 'MARTÍNEZ josé', 'epsil', 'mentoring'])(
+    'finds by "%s"',
+    async (search) => {
+      const { items } = await getEventResource(viewer, `attendees?search=${encodeURI(search)}`);
 
-    expect(items.map(({ displayName }) => displayName)).toEqual(['José Martínez']);
-  });
+      expect(items.map(({ displayName }) => displayName)).toEqual(['José Martínez']);
+    },
+  );
 
   it.each(['%', '_', '\\'])('treats %s in a search as text', async (search) => {
     const { items } = await getEventResource(viewer, `attendees?search=${encodeURI(search)}`);

@@ -12,7 +12,8 @@ export interface SocialLink {
 }
 
 /** Orders members by name, ignoring case and accents. Truncated to keep page cursors short. */
-export const getNameSortKey = (searchText: SQLWrapper) => sql<string>`left(${searchText}, 60)`;
+export const getNameSortKey = (searchText: SQLWrapper) =>
+  sql<string>`(left(${searchText}, 60) collate "C")`;
 
 export const users = pgTable(
   'users',

@@ -1,5 +1,5 @@
 import { and, like, type Placeholder, sql } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { getNameSortKey, users } from '../../db/schema/users.ts';
 import { createTextSchema, idSchema } from '../../http/fields.ts';
@@ -7,6 +7,7 @@ import { createCursorSchema, createPage } from '../../http/pagination.ts';
 import { normalizeSearchText } from '../../utils/text.ts';
 
 export const MEMBER_PAGE_SIZE = 20;
+const TRIGRAM_LENGTH = 3;
 
 export const nameSortKey = getNameSortKey(users.searchText);
 
@@ -20,19 +21,34 @@ export const memberSearchSchema = z.object({
 
 export type MemberSearch = z.output<typeof memberSearchSchema>;
 
-/** Returns one LIKE pattern per word of `search`, with its wildcard characters escaped. */
-export function createSearchPatterns(search = ''): string[] {
+/** LIKE patterns, one per search word. */
+interface SearchPatterns {
+  indexedPatterns: (string | Placeholder)[];
+  shortPatterns: string[] | Placeholder;
+}
+
+function createLikePattern(word: string): string {
+  return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+export function createSearchPatterns(search = '') {
   const words = uniq(normalizeSearchText(search).split(' ').filter(Boolean));
-  return words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const [indexedWords, shortWords] = partition(words, (word) => word.length >= TRIGRAM_LENGTH);
+  return {
+    indexedPatterns: indexedWords.map(createLikePattern),
+    shortPatterns: shortWords.map(createLikePattern),
+  };
 }
 
 /** The users that match every pattern and sort after `cursor`. */
 export function matchUsers(
-  patterns: (string | Placeholder)[],
+  { indexedPatterns, shortPatterns }: SearchPatterns,
   cursor: [string, string] | [Placeholder, Placeholder] | undefined,
 ) {
   return and(
-    ...patterns.map((pattern) => like(users.searchText, pattern)),
+    ...indexedPatterns.map((pattern) => like(users.searchText, pattern)),
+    // LIKE ALL bypasses the trigram index, which a word without a trigram would scan in full.
+    sql`${users.searchText} like all(${sql.param(shortPatterns)}::text[])`,
     cursor && sql`(${nameSortKey}, ${users.id}) > (${cursor[0]}, ${cursor[1]}::uuid)`,
   );
 }

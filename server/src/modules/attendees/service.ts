@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, exists, isNull, sql } from 'drizzle-orm';
 import { intersectionBy, memoize, range } from 'es-toolkit';
 import { type Context, defineInstanceState } from '../../context.ts';
 import { connections } from '../../db/schema/connections.ts';
@@ -34,19 +34,30 @@ export function serializeAttendee<Member extends Pick<User, 'id' | 'photoMediaId
 
 function prepareDirectoryQuery({ database }: Context, patternCount: number) {
   const eventId = sql.placeholder('eventId');
-  const patterns = range(patternCount).map((index) => sql.placeholder(`pattern${index}`));
-  const page = database
+  const patterns = {
+    indexedPatterns: range(patternCount).map((index) => sql.placeholder(`pattern${index}`)),
+    shortPatterns: sql.placeholder('shortPatterns'),
+  };
+  // Sorting the trigram matches first lets PostgreSQL stop looking up registrations once the page
+  // is full. Without a pattern it reads `users_name_order` instead, which this sort would prevent.
+  const matchOrder = patternCount > 0 ? [nameSortKey, users.id] : [];
+  const matches = database
     .select({ ...memberSummaryColumns, sortKey: nameSortKey.as('sort_key') })
     .from(users)
-    .innerJoin(registrations, eq(registrations.userId, users.id))
     .where(
       and(
-        eq(registrations.eventId, eventId),
         isNull(users.deletedAt),
         matchUsers(patterns, [sql.placeholder('afterSortKey'), sql.placeholder('afterId')]),
       ),
     )
-    .orderBy(nameSortKey, users.id)
+    .orderBy(...matchOrder)
+    .as('matches');
+  const isMember = and(eq(registrations.eventId, eventId), eq(registrations.userId, matches.id));
+  const page = database
+    .select()
+    .from(matches)
+    .where(exists(database.select({ id: registrations.id }).from(registrations).where(isMember)))
+    .orderBy(matches.sortKey, matches.id)
     .limit(MEMBER_PAGE_SIZE + 1)
     .as('page');
   const { id, displayName, photoMediaId, chapter, position, sortKey } = page;
@@ -61,7 +72,7 @@ function prepareDirectoryQuery({ database }: Context, patternCount: number) {
     .prepare(`list_attendees_${patternCount}`);
 }
 
-/** One prepared statement per number of search words. */
+/** One prepared statement per number of indexed search words. */
 const getDirectoryQueries = defineInstanceState((context) =>
   memoize((patternCount: number) => prepareDirectoryQuery(context, patternCount)),
 );
@@ -74,17 +85,18 @@ export async function listAttendees(
   viewerId: string,
   { search, cursor }: MemberSearch,
 ) {
-  const patterns = createSearchPatterns(search);
+  const { indexedPatterns, shortPatterns } = createSearchPatterns(search);
   const [afterSortKey, afterId] = cursor ?? FIRST_PAGE_CURSOR;
-  const rows = await getDirectoryQueries(context)(patterns.length).execute({
+  const rows = await getDirectoryQueries(context)(indexedPatterns.length).execute({
+    shortPatterns,
     eventId,
     viewerId,
     afterSortKey,
     afterId,
-    ...Object.fromEntries(patterns.map((pattern, index) => [`pattern${index}`, pattern])),
+    ...Object.fromEntries(indexedPatterns.map((pattern, index) => [`pattern${index}`, pattern])),
   });
   const totalCount =
-    cursor || patterns.length > 0
+    cursor || search
       ? undefined
       : await context.database.$count(registrations, eq(registrations.eventId, eventId));
   const attendees = rows.map((row) => serializeAttendee(row, row.connection, viewerId));
