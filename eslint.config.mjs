@@ -5,6 +5,7 @@ import { configs as typescriptConfigs } from 'typescript-eslint';
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'api/generated', 'test-results', 'playwright-report']),
   { extends: [expoConfig], ignores: ['server/**'] },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [typescriptConfigs.strict],

@@ -1,0 +1,17 @@
+/** Replaces the items whose ids match, and appends the others. */
+export function upsertById<Item extends { id: string }>(
+  items: Item[],
+  changedItems: Item[],
+): Item[] {
+  const itemsById = new Map([...items, ...changedItems].map((item) => [item.id, item]));
+  return [...itemsById.values()];
+}
+
+export function removeById<Item extends { id: string }>(items: Item[], ids: string[]): Item[] {
+  return items.filter((item) => !ids.includes(item.id));
+}
+
+/** Orders strings by code unit, which sorts ISO 8601 UTC instants chronologically. */
+export function compareStrings(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}
