@@ -1,0 +1,35 @@
+import type { AxiosRequestConfig } from 'axios';
+import type { ComponentType } from 'react';
+import { type DateTimeInputProps, NativeDateTimeInput } from './DateTimeInput';
+import { deviceFilePicker, type FilePicker } from './filePicker';
+import { deviceNetworkMonitor, type NetworkMonitor } from './networkMonitor';
+import { deviceSecureStorage, type SecureStorage } from './secureStorage';
+import { createOidcSignInGateway, deviceAuthBrowser, type SignInGateway } from './signInGateway';
+import { createSocketIoSocket, type SocketFactory } from './socket';
+
+/** Everything that the app needs from the device and the network. An entry point supplies it. */
+export interface Adapters {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  httpAdapter: AxiosRequestConfig['adapter'];
+  createSocket: SocketFactory;
+  networkMonitor: NetworkMonitor;
+  secureStorage: SecureStorage;
+  signInGateway: SignInGateway;
+  filePicker: FilePicker;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+}
+
+export function createDeviceAdapters(apiUrl: string): Adapters {
+  return {
+    apiUrl,
+    // React Native's fetch rejects file parts and reports no upload progress.
+    httpAdapter: 'xhr',
+    createSocket: createSocketIoSocket,
+    networkMonitor: deviceNetworkMonitor,
+    secureStorage: deviceSecureStorage,
+    signInGateway: createOidcSignInGateway(deviceAuthBrowser),
+    filePicker: deviceFilePicker,
+    DateTimeInput: NativeDateTimeInput,
+  };
+}

@@ -1,0 +1,112 @@
+import type { RealtimeSocket } from '@/adapters/socket';
+import type { SocketMessages } from './types';
+
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 10_000;
+const JOIN_TIMEOUT_MS = 15_000;
+const TRANSIENT_ERROR_CODES = ['service_unavailable', 'internal_error'];
+
+export interface Channel {
+  type: 'event' | 'session';
+  id: string;
+}
+
+interface Subscription {
+  channel: Channel;
+  onJoin?: () => void;
+}
+
+interface RealtimeCallbacks {
+  /** Called after an interruption, once the channels are rejoined: messages may have been missed. */
+  onReconnect(): void;
+  onUnauthenticated(): void;
+}
+
+/** Keeps one socket connected, and in the channels that the app has subscribed to. */
+export class RealtimeClient {
+  private readonly subscriptions = new Set<Subscription>();
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private retryCount = 0;
+  private wasInterrupted = false;
+  private isStarted = false;
+
+  constructor(
+    private readonly socket: RealtimeSocket,
+    private readonly callbacks: RealtimeCallbacks,
+  ) {
+    socket.on('connect', () => void this.rejoinChannels());
+    socket.on('disconnect', () => this.scheduleReconnect());
+    socket.on('connect_error', (error: Error) => {
+      if (error.message === 'unauthenticated') callbacks.onUnauthenticated();
+      this.scheduleReconnect();
+    });
+  }
+
+  /** Connects now, without waiting for a scheduled retry. */
+  start(): void {
+    this.isStarted = true;
+    clearTimeout(this.retryTimer);
+    if (!this.socket.connected) this.socket.connect();
+  }
+
+  stop(): void {
+    this.isStarted = false;
+    clearTimeout(this.retryTimer);
+    this.socket.disconnect();
+  }
+
+  addListener<Name extends keyof SocketMessages>(
+    name: Name,
+    listener: (payload: SocketMessages[Name]) => void,
+  ): () => void {
+    this.socket.on(name, listener);
+    return () => this.socket.off(name, listener);
+  }
+
+  /** Stays in `channel` until the last of its subscriptions is removed. */
+  subscribe(subscription: Subscription): () => void {
+    this.subscriptions.add(subscription);
+    if (this.socket.connected) {
+      void this.joinChannel(subscription.channel).then(
+        (isJoined) => isJoined && subscription.onJoin?.(),
+      );
+    }
+    return () => {
+      this.subscriptions.delete(subscription);
+      const { channel } = subscription;
+      const isStillUsed = [...this.subscriptions].some((other) => other.channel.id === channel.id);
+      if (!isStillUsed && this.socket.connected) this.socket.emit('channel.leave', channel);
+    };
+  }
+
+  /** Asks the server for the channel's rooms. Repeating it picks up rooms newly authorized. */
+  async joinChannel(channel: Channel): Promise<boolean> {
+    const { errorCode } = await this.socket
+      .timeout(JOIN_TIMEOUT_MS)
+      .emitWithAck('channel.join', channel)
+      .catch(() => ({ errorCode: 'service_unavailable' }));
+    // A disconnect schedules a reconnect, which joins every channel again.
+    if (errorCode && TRANSIENT_ERROR_CODES.includes(errorCode)) this.socket.disconnect();
+    return errorCode === null;
+  }
+
+  private async rejoinChannels(): Promise<void> {
+    const subscriptions = [...this.subscriptions];
+    await Promise.all(subscriptions.map(({ channel }) => this.joinChannel(channel)));
+    if (!this.socket.connected) return;
+    this.retryCount = 0;
+    if (this.wasInterrupted) this.callbacks.onReconnect();
+    else for (const { onJoin } of subscriptions) onJoin?.();
+    this.wasInterrupted = false;
+  }
+
+  // socket.io's own reconnection stops after a middleware error or a server-side disconnect, so it
+  // is turned off and this one covers every case. The jitter spreads a whole hotel's reconnects.
+  private scheduleReconnect(): void {
+    this.wasInterrupted = true;
+    if (!this.isStarted) return;
+    const delayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** this.retryCount++);
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => this.start(), delayMs * (0.5 + Math.random()));
+  }
+}

@@ -1,0 +1,38 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { getErrorMessage } from '@/api/errorMessages';
+import { isRefusal } from '@/api/requestError';
+import { showToast } from '@/utils/toast';
+
+const MAX_RETRY_COUNT = 2;
+const STALE_TIME_MS = 30_000;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** Keeps the data on the device, so that it opens offline after a restart. */
+      isPersisted?: boolean;
+    };
+    mutationMeta: {
+      /** The caller shows the error itself, so the default toast is skipped. */
+      hasInlineError?: boolean;
+    };
+  }
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) => !isRefusal(error) && failureCount < MAX_RETRY_COUNT,
+      },
+      // The default pauses a mutation offline and sends it later, when nobody expects it.
+      mutations: { networkMode: 'always' },
+    },
+    mutationCache: new MutationCache({
+      onError(error, _variables, _context, mutation) {
+        if (!mutation.meta?.hasInlineError) showToast('error', getErrorMessage(error));
+      },
+    }),
+  });
+}

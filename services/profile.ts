@@ -1,0 +1,35 @@
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { requestApi } from '@/api/client';
+import type { ApiSchema } from '@/api/types';
+import { getDeviceTimeZone } from '@/store/deviceTime';
+
+const profileQuery = queryOptions({
+  queryKey: ['profile'],
+  queryFn: ({ signal }) => requestApi('get', '/me', { signal }),
+  meta: { isPersisted: true },
+});
+
+export function useProfile() {
+  return useQuery(profileQuery);
+}
+
+export function useIsStaff(): boolean {
+  return useProfile().data?.role === 'staff';
+}
+
+export function useSaveProfile() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input: ApiSchema<'ProfileInput'>) =>
+      requestApi('put', '/me', { body: { ...input, timeZone: getDeviceTimeZone() } }),
+    onSuccess: (profile) => queryClient.setQueryData(profileQuery.queryKey, profile),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useChapters() {
+  return useQuery({
+    queryKey: ['chapters'],
+    queryFn: async ({ signal }) => (await requestApi('get', '/chapters', { signal })).items,
+  });
+}
