@@ -1,0 +1,89 @@
+import { AppButton } from '@/components/buttons/AppButton';
+import { IconAction } from '@/components/buttons/IconAction';
+import { Touchable } from '@/components/buttons/Touchable';
+import { EventListItem } from '@/components/events/EventListItem';
+import { Avatar } from '@/components/ui/Avatar';
+import { CardList } from '@/components/ui/CardList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
+import { useTheme } from '@/context/ThemeContext';
+import type { StackScreenProps } from '@/navigators/types';
+import { useEvents } from '@/services/events';
+import { useProfile } from '@/services/profile';
+import { useCurrentTime } from '@/store/deviceTime';
+import { sortEvents } from '@/utils/events';
+
+export function EventListSkeleton() {
+  return (
+    <SkeletonGroup>
+      <SkeletonBlock classes="h-60 rounded-3xl" />
+      <SkeletonBlock classes="h-60 rounded-3xl" />
+    </SkeletonGroup>
+  );
+}
+
+export function EventListScreen({ navigation }: StackScreenProps<'EventList'>) {
+  const { tw } = useTheme();
+  const nowMs = useCurrentTime();
+  const profile = useProfile().data;
+  const eventsQuery = useEvents();
+
+  const actions = (
+    <>
+      {profile?.role === 'staff' && (
+        <IconAction
+          icon="add-circle-outline"
+          label="Create an event"
+          size={28}
+          onPress={() => navigation.navigate('EventForm', {})}
+        />
+      )}
+      <Touchable
+        label="Profile and settings"
+        onPress={() => navigation.navigate('Account')}
+        style={tw`mr-1.5 p-0.5`}
+      >
+        <Avatar name={profile?.displayName ?? ''} photoUrl={profile?.photoUrl} size={40} />
+      </Touchable>
+    </>
+  );
+
+  return (
+    <Screen
+      title="My events"
+      isTopLevel
+      actions={actions}
+      footer={
+        <AppButton
+          size="large"
+          label="Join with event code"
+          onPress={() => navigation.navigate('JoinEvent')}
+        />
+      }
+    >
+      <QueryContent query={eventsQuery} skeleton={<EventListSkeleton />}>
+        {(events) => (
+          <CardList
+            data={sortEvents(events, nowMs)}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <EventListItem
+                event={item}
+                onPress={() => navigation.navigate('EventTabs', { eventId: item.id })}
+              />
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                icon="ticket-outline"
+                title="Welcome, brother"
+                message="No events yet – enter an event code."
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
