@@ -15,7 +15,7 @@ export const nameSortKey = getNameSortKey(users.searchText);
 const sortKeySchema = z.string().regex(/^[^\0\p{Surrogate}]{0,60}$/u);
 
 export const memberSearchSchema = z.object({
-  search: createTextSchema({ maxLength: 80 }).optional(),
+  search: createTextSchema({ maxLength: 100 }).optional(),
   cursor: createCursorSchema(z.tuple([sortKeySchema, idSchema])),
 });
 
