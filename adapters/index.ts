@@ -1,5 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { ComponentType } from 'react';
+import { type CodeCamera, deviceCamera } from './camera';
 import { type DateTimeInputProps, NativeDateTimeInput } from './DateTimeInput';
 import { deviceFilePicker, type FilePicker } from './filePicker';
 import { deviceNetworkMonitor, type NetworkMonitor } from './networkMonitor';
@@ -17,6 +18,7 @@ export interface Adapters {
   secureStorage: SecureStorage;
   signInGateway: SignInGateway;
   filePicker: FilePicker;
+  camera: CodeCamera;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }
 
@@ -30,6 +32,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     secureStorage: deviceSecureStorage,
     signInGateway: createOidcSignInGateway(deviceAuthBrowser),
     filePicker: deviceFilePicker,
+    camera: deviceCamera,
     DateTimeInput: NativeDateTimeInput,
   };
 }

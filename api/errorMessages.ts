@@ -2,6 +2,8 @@ import { RequestError, type RequestErrorCode } from './requestError';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
 
+export const BADGE_SCAN_REFUSAL = 'Badge scanning is for in-person attendees.';
+
 const ERROR_MESSAGES: Partial<Record<RequestErrorCode, string>> = {
   // Any request
   network_error: "We can't reach Conclave. Check your connection and try again.",
@@ -30,6 +32,17 @@ const ERROR_MESSAGES: Partial<Record<RequestErrorCode, string>> = {
   // Content and notifications
 
   // Badges, connections and challenges
+  scan_code_not_found: "That isn't a current Conclave code. Check it and try again.",
+  different_event: 'This code belongs to a different event.',
+  badge_scan_not_allowed: BADGE_SCAN_REFUSAL,
+  badge_owner_not_on_site: BADGE_SCAN_REFUSAL,
+  badge_code_required: "Scan a member's badge to check him in.",
+  member_is_remote: 'Switch him to in person under Members, then check him in.',
+  session_check_in_closed: 'Check-in runs from 15 minutes before a session until it ends.',
+  self_connection: "Scan another brother's badge to connect.",
+  connection_not_pending: 'This request is no longer open.',
+  no_eligible_members: 'Nobody is eligible for this drawing yet.',
+  own_role_locked: 'Ask another staff member to change your role.',
 
   // Live sessions and moderation
 };

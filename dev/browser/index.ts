@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters';
 import { createOidcSignInGateway } from '@/adapters/signInGateway';
 import { navigationRef } from '@/navigators/stack';
+import { browserCamera } from './browserCamera';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 
 /** The device adapters, with a stand-in for each one that does not work in a browser. */
@@ -29,6 +30,7 @@ export function createBrowserAdapters(deviceAdapters: Adapters): Adapters {
         return () => controller.abort();
       },
     },
+    camera: browserCamera,
     filePicker: {
       ...deviceAdapters.filePicker,
       createUploadPart: async ({ uri, name }) => new File([await (await fetch(uri)).blob()], name),

@@ -1,5 +1,6 @@
 import { createElement } from 'react';
 import { TextInput } from 'react-native';
+import { FakeCamera } from '@/dev/standIns/FakeCamera';
 import { fixedSignInGateway } from '@/dev/standIns/fixedSignInGateway';
 import { ScriptedSocket } from '@/dev/standIns/scriptedSocket';
 
@@ -39,6 +40,7 @@ export function createFakeAdapters({ isOnline = true } = {}) {
     networkMonitor: createFakeNetworkMonitor(isOnline),
     secureStorage: createFakeSecureStorage(),
     signInGateway: fixedSignInGateway,
+    camera: new FakeCamera(),
     filePicker: {
       pickImage: jest.fn(async () => PICKED_FILE),
       pickDocument: jest.fn(async () => PICKED_FILE),

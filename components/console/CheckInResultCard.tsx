@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { AppButton } from '@/components/buttons/AppButton';
+import { OutcomePicture } from '@/components/scan/OutcomePicture';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { useTheme } from '@/context/ThemeContext';
+import { useUndoCheckIn } from '@/services/members';
+import type { ScanOutcome } from '@/utils/scanOutcomes';
+import { joinMetadata } from '@/utils/text';
+import { showToast } from '@/utils/toast';
+
+interface CheckInResultCardProps {
+  outcome: ScanOutcome;
+  /** Set when this scan checked the member in to the event. */
+  undoableRegistrationId?: string;
+  onUndone(): void;
+  onRetry(): void;
+}
+
+/** The last scan's outcome. It leaves the camera running, and the next scan replaces it. */
+export function CheckInResultCard({
+  outcome,
+  undoableRegistrationId,
+  onUndone,
+  onRetry,
+}: CheckInResultCardProps) {
+  const { tw } = useTheme();
+  const undoCheckIn = useUndoCheckIn();
+  const { title, message, member, tone, isRetryable } = outcome;
+  const color = tone === 'error' || tone === 'tertiary' ? tone : 'primary';
+  const announcement = joinMetadata(title, member?.displayName, message);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+
+  function handleUndone() {
+    showToast('success', 'Check-in undone', member?.displayName);
+    onUndone();
+  }
+
+  return (
+    <Card style={tw`flex-row items-center gap-3 rounded-3xl border-2 border-${color} pr-3`}>
+      <OutcomePicture outcome={outcome} size={60} />
+      <View accessible style={tw`flex-1 gap-0.5`}>
+        <AppText variant="overline" color={color}>
+          {title}
+        </AppText>
+        {member && (
+          <AppText variant="subheading" numberOfLines={2}>
+            {member.displayName}
+          </AppText>
+        )}
+        <AppText variant="metadata" numberOfLines={4}>
+          {message}
+        </AppText>
+      </View>
+      {isRetryable && <AppButton size="small" variant="tonal" label="Retry" onPress={onRetry} />}
+      {undoableRegistrationId && (
+        <AppButton
+          size="small"
+          variant="neutral"
+          label="Undo"
+          isPending={undoCheckIn.isPending}
+          onPress={() => undoCheckIn.mutate(undoableRegistrationId, { onSuccess: handleUndone })}
+        />
+      )}
+    </Card>
+  );
+}
