@@ -71,7 +71,7 @@ describe('responding', () => {
 
     const response = await submitAnswers(member, { overall: 3 }, survey.version);
 
-    expect(response.body.code).toBe('stale_version');
+    expect(response.body.code).toBe('survey_changed');
   });
 });
 

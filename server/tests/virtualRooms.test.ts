@@ -96,6 +96,14 @@ describe('attendance', () => {
     expect(await sendHeartbeat(session, 0.5)).toBe(5);
   });
 
+  it('loses no time when one heartbeat arrives late and the next on time', async () => {
+    const session = await joinNewSession();
+
+    await sendHeartbeat(session, 32, { activeSeconds: 30 });
+
+    expect(await sendHeartbeat(session, 28, { activeSeconds: 30 })).toBe(60);
+  });
+
   it('credits nothing without a join', async () => {
     const session = await createStreamedSession();
 

@@ -18,6 +18,7 @@ export const STATUS_BY_ERROR_CODE = {
   poll_not_live: 409,
   poll_frozen: 409,
   survey_frozen: 409,
+  survey_changed: 409,
   survey_already_answered: 409,
   virtual_room_closed: 409,
   payload_too_large: 413,

@@ -41,7 +41,7 @@ export function submitSurveyResponse(
     const survey = await lockSurvey(context, surveyId, 'share');
     // An option index chosen on an older version could name another option now.
     if (version !== undefined && version !== survey.version) {
-      throw new ApiError('stale_version', `version ${version} of survey ${surveyId} is outdated`);
+      throw new ApiError('survey_changed', `version ${version} of survey ${surveyId} is outdated`);
     }
     assertValidAnswers(survey.questions, answers);
     const rows = await context.database

@@ -8,7 +8,9 @@ export const MAX_RATING = 5;
 const MAX_QUESTIONS_PER_SURVEY = 30;
 
 const questionTypeSchema = z.enum(SURVEY_QUESTION_TYPES).meta({ id: 'SurveyQuestionType' });
-const questionIdSchema = createTextSchema({ minLength: 1, maxLength: 64 });
+const questionIdSchema = z
+  .string()
+  .regex(/^[\w-]{1,64}$/, 'must be 1 to 64 letters, digits, _ or -');
 
 const surveyQuestionSchema = z
   .object({

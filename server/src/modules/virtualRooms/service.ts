@@ -9,6 +9,8 @@ import { REQUIRED_VIRTUAL_SECONDS, updateChallengeProgress } from '../challenges
 import { type Playback, resolvePlayback } from './playback.ts';
 
 const JOIN_LEAD_MS = 10 * MINUTE_MS;
+/** Elapsed time that a late heartbeat leaves uncounted stays available to the next, up to this. */
+const MAX_CARRIED_MS = 5 * SECOND_MS;
 
 export interface Heartbeat {
   /** The time that the app was in the room since its last acknowledged heartbeat. */
@@ -28,17 +30,22 @@ async function getPlayback({ database, settings }: Context, session: Session): P
   return resolvePlayback(room.url, settings.embedHosts);
 }
 
-/** The app cannot observe a call in another app, so all of the session's time in it counts. */
-function measureCreditMs(
-  session: Session,
+/** Returns the whole seconds earned since `sinceMs`, and the instant that they are counted up to. */
+function measureCredit(
+  { startsAt, endsAt }: Session,
   playback: Playback,
   { sinceMs, nowMs, activeSeconds }: { sinceMs: number; nowMs: number; activeSeconds: number },
-): number {
-  const creditMs =
-    playback.type === 'external'
-      ? Math.min(nowMs, session.endsAt.getTime()) - Math.max(sinceMs, session.startsAt.getTime())
-      : Math.min(nowMs - sinceMs, activeSeconds * SECOND_MS);
-  return Math.max(0, creditMs);
+) {
+  // The app cannot observe a call in another app, so all of the session's time in it counts.
+  const isExternal = playback.type === 'external';
+  const startMs = isExternal ? Math.max(sinceMs, startsAt.getTime()) : sinceMs;
+  const endMs = Math.min(
+    nowMs,
+    isExternal ? endsAt.getTime() : startMs + activeSeconds * SECOND_MS,
+  );
+  const seconds = Math.max(0, Math.floor((endMs - startMs) / SECOND_MS));
+  const countedUntilMs = Math.max(startMs + seconds * SECOND_MS, nowMs - MAX_CARRIED_MS);
+  return { seconds, countedUntil: new Date(countedUntilMs) };
 }
 
 /** Credits the time since the previous heartbeat, never more than the server's clock has moved. */
@@ -64,13 +71,11 @@ function creditAttendance(
 
     const nowMs = now.getTime();
     const sinceMs = row.lastHeartbeatAt?.getTime() ?? nowMs;
-    const creditMs = measureCreditMs(session, playback, { sinceMs, nowMs, activeSeconds });
-    const virtualSeconds = row.virtualSeconds + Math.floor(creditMs / SECOND_MS);
-    // The fraction of a second carries over. The maximum guards against a clock that is behind.
-    const creditedUntil = new Date(Math.max(sinceMs, nowMs - (creditMs % SECOND_MS)));
+    const credit = measureCredit(session, playback, { sinceMs, nowMs, activeSeconds });
+    const virtualSeconds = row.virtualSeconds + credit.seconds;
     await database
       .update(sessionAttendances)
-      .set({ virtualSeconds, lastHeartbeatAt: isLeaving ? null : creditedUntil })
+      .set({ virtualSeconds, lastHeartbeatAt: isLeaving ? null : credit.countedUntil })
       .where(isOwnRow);
     if (
       row.virtualSeconds < REQUIRED_VIRTUAL_SECONDS &&
