@@ -7,6 +7,7 @@ import { deviceNetworkMonitor, type NetworkMonitor } from './networkMonitor';
 import { deviceSecureStorage, type SecureStorage } from './secureStorage';
 import { createOidcSignInGateway, deviceAuthBrowser, type SignInGateway } from './signInGateway';
 import { createSocketIoSocket, type SocketFactory } from './socket';
+import { NativeStreamView, type StreamViewProps } from './StreamView';
 
 /** Everything that the app needs from the device and the network. An entry point supplies it. */
 export interface Adapters {
@@ -20,6 +21,7 @@ export interface Adapters {
   filePicker: FilePicker;
   camera: CodeCamera;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  StreamView: ComponentType<StreamViewProps>;
 }
 
 export function createDeviceAdapters(apiUrl: string): Adapters {
@@ -34,5 +36,6 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     filePicker: deviceFilePicker,
     camera: deviceCamera,
     DateTimeInput: NativeDateTimeInput,
+    StreamView: NativeStreamView,
   };
 }

@@ -48,6 +48,7 @@ const ERROR_MESSAGES: Partial<Record<RequestErrorCode, string>> = {
   poll_not_live: "This poll has closed, so your vote wasn't counted.",
   poll_frozen: "This poll has been opened, so its wording can't change.",
   survey_frozen: 'Members have started answering, so only the title can change.',
+  survey_changed: 'Staff just edited this survey. Check your answers and send them again.',
   survey_already_answered: "You've already answered this survey.",
   virtual_room_closed: 'The room is open from 10 minutes before the session until it ends.',
 };

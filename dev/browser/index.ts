@@ -3,6 +3,7 @@ import { createOidcSignInGateway } from '@/adapters/signInGateway';
 import { navigationRef } from '@/navigators/stack';
 import { browserCamera } from './browserCamera';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { DemoStreamView } from './DemoStreamView';
 
 /** The device adapters, with a stand-in for each one that does not work in a browser. */
 export function createBrowserAdapters(deviceAdapters: Adapters): Adapters {
@@ -36,5 +37,6 @@ export function createBrowserAdapters(deviceAdapters: Adapters): Adapters {
       createUploadPart: async ({ uri, name }) => new File([await (await fetch(uri)).blob()], name),
     },
     DateTimeInput: BrowserDateTimeInput,
+    StreamView: DemoStreamView,
   };
 }

@@ -1,28 +1,67 @@
+import { View } from 'react-native';
+import type { ApiSchema } from '@/api/types';
+import { ActivityList } from '@/components/live/ActivityList';
+import { ActivityTabs } from '@/components/live/ActivityTabs';
+import { JoinButton } from '@/components/live/JoinButton';
+import { QuestionComposer } from '@/components/live/QuestionComposer';
 import { SessionSummary } from '@/components/schedule/SessionSummary';
 import { StarButton } from '@/components/schedule/StarButton';
 import { combineQueries, QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { useTheme } from '@/context/ThemeContext';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useSessionActivity } from '@/hooks/useSessionActivity';
 import type { StackScreenProps } from '@/navigators/types';
 import { useEvent } from '@/services/events';
 import { useSession } from '@/services/sessions';
 
-export function SessionDetailScreen({ route }: StackScreenProps<'SessionDetail'>) {
-  const { eventId, sessionId } = route.params;
-  const sessionQuery = useSession(eventId, sessionId);
-  const query = combineQueries(useEvent(eventId), sessionQuery);
+interface SessionDetailProps {
+  event: ApiSchema<'Event'>;
+  session: ApiSchema<'Session'>;
+}
+
+function SessionDetail({ event, session }: SessionDetailProps) {
+  const { tw } = useTheme();
+  const activity = useSessionActivity(session);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasComposer = activity.tab === 'questions' && !session.isCancelled;
+  const hasJoinButton = session.isVirtual && !session.isCancelled && !isKeyboardVisible;
   return (
     <Screen
       title="Session"
-      actions={sessionQuery.data && <StarButton session={sessionQuery.data} />}
+      actions={<StarButton session={session} />}
+      footer={
+        (hasComposer || hasJoinButton) && (
+          <>
+            {hasComposer && <QuestionComposer session={session} />}
+            {hasJoinButton && <JoinButton session={session} />}
+          </>
+        )
+      }
     >
-      <QueryContent query={query} skeleton={<DetailSkeleton />}>
-        {([event, session]) => (
-          <ScrollContent>
+      <ActivityList
+        activity={activity}
+        header={
+          <View style={tw`gap-2`}>
             <SessionSummary event={event} session={session} />
-          </ScrollContent>
-        )}
+            <ActivityTabs activity={activity} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function SessionDetailScreen({ route }: StackScreenProps<'SessionDetail'>) {
+  const { eventId, sessionId } = route.params;
+  const query = combineQueries(useEvent(eventId), useSession(eventId, sessionId));
+  if (query.data)
+    return <SessionDetail key={sessionId} event={query.data[0]} session={query.data[1]} />;
+  return (
+    <Screen title="Session">
+      <QueryContent query={query} skeleton={<DetailSkeleton />}>
+        {() => null}
       </QueryContent>
     </Screen>
   );

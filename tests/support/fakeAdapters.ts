@@ -46,6 +46,7 @@ export function createFakeAdapters({ isOnline = true } = {}) {
       pickDocument: jest.fn(async () => PICKED_FILE),
       createUploadPart: async ({ uri }) => uri,
     },
+    StreamView: (props) => createElement('StreamView', { ...props, testID: 'stream' }),
     DateTimeInput: ({ label, value, onChange }) =>
       createElement(TextInput, { 'aria-label': label, value, onChangeText: onChange }),
   };
