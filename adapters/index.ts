@@ -1,9 +1,13 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { ComponentType } from 'react';
 import { type CodeCamera, deviceCamera } from './camera';
+import { type BackgroundTask, deviceBackgroundTask } from './backgroundTask';
 import { type DateTimeInputProps, NativeDateTimeInput } from './DateTimeInput';
 import { deviceFilePicker, type FilePicker } from './filePicker';
+import { deviceFileStore, type FileStore } from './fileStore';
+import { deviceLocalNotifier, type LocalNotifier } from './localNotifier';
 import { deviceNetworkMonitor, type NetworkMonitor } from './networkMonitor';
+import { createSocketPushGateway, type PushGatewayFactory } from './pushGateway';
 import { deviceSecureStorage, type SecureStorage } from './secureStorage';
 import { createOidcSignInGateway, deviceAuthBrowser, type SignInGateway } from './signInGateway';
 import { createSocketIoSocket, type SocketFactory } from './socket';
@@ -16,6 +20,10 @@ export interface Adapters {
   httpAdapter: AxiosRequestConfig['adapter'];
   createSocket: SocketFactory;
   networkMonitor: NetworkMonitor;
+  createPushGateway: PushGatewayFactory;
+  localNotifier: LocalNotifier;
+  backgroundTask: BackgroundTask;
+  fileStore: FileStore;
   secureStorage: SecureStorage;
   signInGateway: SignInGateway;
   filePicker: FilePicker;
@@ -31,6 +39,10 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     httpAdapter: 'xhr',
     createSocket: createSocketIoSocket,
     networkMonitor: deviceNetworkMonitor,
+    createPushGateway: createSocketPushGateway,
+    localNotifier: deviceLocalNotifier,
+    backgroundTask: deviceBackgroundTask,
+    fileStore: deviceFileStore,
     secureStorage: deviceSecureStorage,
     signInGateway: createOidcSignInGateway(deviceAuthBrowser),
     filePicker: deviceFilePicker,

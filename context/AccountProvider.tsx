@@ -1,15 +1,30 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type PropsWithChildren, useEffect, useState } from 'react';
+import { ScreenFrame } from '@/components/ui/Screen';
+import { useAgendaQueueStore } from '@/store/agendaQueue';
+import { useNotificationHistoryStore } from '@/store/notificationHistory';
 import { createQueryClient } from './queryClient';
+import { createPersistOptions } from './queryPersistence';
 import { RealtimeProvider } from './RealtimeContext';
 
-/** Owns one account's query cache and socket. Mount it with the user id as its key. */
-export function AccountProvider({ children }: PropsWithChildren<{ userId: string }>) {
+/** Owns one account's stored state, query cache and socket. Mount it with the user id as its key. */
+export function AccountProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
   const [queryClient] = useState(createQueryClient);
-  useEffect(() => () => queryClient.clear(), [queryClient]);
+  const [persistOptions] = useState(() => createPersistOptions(userId));
+  const [areStoresRestored, setAreStoresRestored] = useState(false);
+
+  useEffect(() => {
+    void Promise.all([
+      useAgendaQueueStore.persist.rehydrate(),
+      useNotificationHistoryStore.persist.rehydrate(),
+    ]).then(() => setAreStoresRestored(true));
+  }, []);
+
+  // Until then the stores hold the previous account's state.
+  if (!areStoresRestored) return <ScreenFrame />;
   return (
-    <QueryClientProvider client={queryClient}>
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <RealtimeProvider>{children}</RealtimeProvider>
-    </QueryClientProvider>
+    </PersistQueryClientProvider>
   );
 }

@@ -24,6 +24,8 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
+        // A query that is garbage-collected also leaves the offline copy.
+        gcTime: Infinity,
         retry: (failureCount, error) => !isRefusal(error) && failureCount < MAX_RETRY_COUNT,
       },
       // The default pauses a mutation offline and sends it later, when nobody expects it.

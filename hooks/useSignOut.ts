@@ -1,11 +1,39 @@
 import { useMutation } from '@tanstack/react-query';
+import { getAdapters } from '@/adapters/registry';
 import { requestApi } from '@/api/client';
+import { eraseAccountStorage } from '@/store/accountStorage';
+import { getAgendaChanges } from '@/store/agendaQueue';
 import { requestConfirmation } from '@/store/confirmation';
-import { clearCredentials } from '@/store/credentials';
+import { clearCredentials, getCredentials, useCredentialsStore } from '@/store/credentials';
+import { formatCount } from '@/utils/text';
 
-/** Removes everything that the device holds for the signed-in account, then its credentials. */
+// Once the server has revoked the token, a 401 can clear the credentials before the erasure starts.
+let previousUserId: string | undefined;
+useCredentialsStore.subscribe((_state, previousState) => {
+  previousUserId = previousState.credentials?.userId ?? previousUserId;
+});
+
+/** Removes the account's credentials, cache, agenda queue, files, images and local reminders. */
 export async function eraseAccountFromDevice(): Promise<void> {
-  await clearCredentials();
+  const userId = getCredentials()?.userId ?? previousUserId;
+  if (!userId) return;
+  const { fileStore, localNotifier, backgroundTask } = getAdapters();
+  // The credentials go first, which stops every later write for this account.
+  await Promise.all([
+    clearCredentials(),
+    eraseAccountStorage(userId),
+    fileStore.deleteAccountFiles(userId),
+    localNotifier.cancelAll(),
+    backgroundTask.unregister(),
+  ]);
+}
+
+function describeSignOut(): string {
+  const message =
+    'What this phone has saved for offline use is erased. Your account stays as it is.';
+  const changeCount = getAgendaChanges().length;
+  if (changeCount === 0) return message;
+  return `${formatCount(changeCount, "agenda change hasn't", "agenda changes haven't")} synced yet and will be lost. ${message}`;
 }
 
 export function useSignOut() {
@@ -20,7 +48,7 @@ export function useSignOut() {
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
       title: 'Sign out?',
-      message: 'What this phone has saved for offline use is erased. Your account stays as it is.',
+      message: describeSignOut(),
       confirmLabel: 'Sign out',
       isDestructive: true,
     });

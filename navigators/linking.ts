@@ -5,7 +5,17 @@ import type { StackParamList } from './types';
 export function createLinkingOptions(): LinkingOptions<StackParamList> {
   return {
     prefixes: [Linking.createURL('/')],
-    config: { initialRouteName: 'EventList', screens: { EventList: '', JoinEvent: 'join/:code?' } },
+    config: {
+      initialRouteName: 'EventList',
+      screens: {
+        EventList: '',
+        JoinEvent: 'join/:code?',
+        Notifications: 'events/:eventId/notifications',
+        SessionDetail: 'events/:eventId/sessions/:sessionId',
+        PageDetail: 'events/:eventId/pages/:pageId',
+        SponsorDetail: 'events/:eventId/sponsors/:sponsorId',
+      },
+    },
   };
 }
 

@@ -1,6 +1,10 @@
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { requestApi } from '@/api/client';
+import { applyAgendaChanges, enqueueAgendaChange, useAgendaQueueStore } from '@/store/agendaQueue';
+import { requestNotificationPermission } from './notificationPermission';
 
+/** The ids of the starred sessions as the server last confirmed them. */
 export function getAgendaQuery(eventId: string) {
   return queryOptions({
     queryKey: ['event', eventId, 'agenda'],
@@ -15,31 +19,33 @@ export function getAgendaQuery(eventId: string) {
   });
 }
 
-/** The ids of the starred sessions. */
+/** The ids of the starred sessions, with the queued changes applied. */
 export function useAgenda(eventId: string) {
-  return useQuery(getAgendaQuery(eventId));
+  const changes = useAgendaQueueStore((state) => state.changes);
+  const select = useCallback(
+    (sessionIds: string[]) => applyAgendaChanges(sessionIds, eventId, changes),
+    [eventId, changes],
+  );
+  return useQuery({ ...getAgendaQuery(eventId), select });
 }
 
-/** Re-renders only when this session's star changes. */
+/** Re-renders only when this session's star changes. A toggle is queued; `useAgendaSync` sends it. */
 export function useSessionStar(eventId: string, sessionId: string) {
   const queryClient = useQueryClient();
-  const agendaQuery = getAgendaQuery(eventId);
-  const { data: isStarred = false } = useQuery({
-    ...agendaQuery,
+  const queuedValue = useAgendaQueueStore(
+    ({ changes }) => changes.find((change) => change.sessionId === sessionId)?.isStarred,
+  );
+  const { data: confirmedValue = false } = useQuery({
+    ...getAgendaQuery(eventId),
     select: (sessionIds) => sessionIds.includes(sessionId),
     refetchOnMount: false,
   });
-  const { mutate } = useMutation({
-    scope: { id: 'agenda' },
-    mutationFn: (shouldStar: boolean) =>
-      requestApi(shouldStar ? 'put' : 'delete', '/agenda-items/{sessionId}', {
-        path: { sessionId },
-      }),
-    onMutate: (shouldStar) =>
-      queryClient.setQueryData(agendaQuery.queryKey, (sessionIds = []) =>
-        shouldStar ? [...sessionIds, sessionId] : sessionIds.filter((id) => id !== sessionId),
-      ),
-    onError: () => queryClient.invalidateQueries(agendaQuery),
-  });
-  return { isStarred, toggleStar: () => mutate(!isStarred) };
+  const isStarred = queuedValue ?? confirmedValue;
+
+  function toggleStar() {
+    enqueueAgendaChange({ eventId, sessionId, isStarred: !isStarred });
+    if (!isStarred) void requestNotificationPermission(queryClient);
+  }
+
+  return { isStarred, toggleStar };
 }

@@ -4,6 +4,8 @@ import { navigationRef } from '@/navigators/stack';
 import { browserCamera } from './browserCamera';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { DemoStreamView } from './DemoStreamView';
+import { browserFileStore } from './browserFileStore';
+import { createBrowserNotifier } from './browserNotifier';
 
 /** The device adapters, with a stand-in for each one that does not work in a browser. */
 export function createBrowserAdapters(deviceAdapters: Adapters): Adapters {
@@ -12,6 +14,9 @@ export function createBrowserAdapters(deviceAdapters: Adapters): Adapters {
 
   return {
     ...deviceAdapters,
+    localNotifier: createBrowserNotifier(),
+    backgroundTask: { register: async () => {}, unregister: async () => {} },
+    fileStore: browserFileStore,
     secureStorage: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

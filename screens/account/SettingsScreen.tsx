@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { NotificationSettings } from '@/components/account/NotificationSettings';
 import { AppButton } from '@/components/buttons/AppButton';
 import { type Option, SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { AppText } from '@/components/ui/AppText';
@@ -38,6 +39,9 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
           value={appearance}
           onChange={setAppearance}
         />
+
+        <SectionLabel>Notifications</SectionLabel>
+        <NotificationSettings />
 
         <SectionLabel>Privacy</SectionLabel>
         <ListRow

@@ -2,6 +2,9 @@ import { IconAction } from '@/components/buttons/IconAction';
 import { EventHero } from '@/components/events/EventHero';
 import { EventTiles } from '@/components/events/EventTiles';
 import { UpNextCard } from '@/components/events/UpNextCard';
+import { OfflineContentLoader } from '@/components/notifications/ContentListeners';
+import { LatestAnnouncement } from '@/components/notifications/LatestAnnouncement';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -41,15 +44,18 @@ export function EventHomeScreen({ navigation, route }: EventTabProps<'Home'>) {
           onPress={() => navigation.navigate('MyBadge', { eventId })}
         />
       )}
+      <NotificationBell eventId={eventId} />
     </>
   );
 
   return (
     <Screen title={firstName ? `Welcome, ${firstName}` : 'Welcome'} actions={actions}>
+      <OfflineContentLoader eventId={eventId} />
       <QueryContent query={eventQuery} skeleton={<EventHomeSkeleton />}>
         {(event) => (
           <ScrollContent>
             <EventHero event={event} />
+            <LatestAnnouncement eventId={eventId} />
             <UpNextCard eventId={eventId} />
             <EventTiles event={event} />
           </ScrollContent>

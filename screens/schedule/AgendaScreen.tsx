@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
+import { AgendaSyncNotice } from '@/components/schedule/AgendaSyncNotice';
 import { SessionList } from '@/components/schedule/SessionList';
+import { ShareAgendaButton } from '@/components/schedule/ShareAgendaButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { combineQueries, QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -14,7 +16,8 @@ export function AgendaScreen({ navigation, route }: StackScreenProps<'Agenda'>) 
   const { eventId } = route.params;
   const sessionsQuery = useSessions(eventId);
   const agendaQuery = useAgenda(eventId);
-  const query = combineQueries(useEvent(eventId), combineQueries(sessionsQuery, agendaQuery));
+  const eventQuery = useEvent(eventId);
+  const query = combineQueries(eventQuery, combineQueries(sessionsQuery, agendaQuery));
 
   const starredSessions = useMemo(() => {
     const starredIds = new Set(agendaQuery.data);
@@ -36,7 +39,14 @@ export function AgendaScreen({ navigation, route }: StackScreenProps<'Agenda'>) 
   );
 
   return (
-    <Screen title="My agenda">
+    <Screen
+      title="My agenda"
+      actions={
+        eventQuery.data &&
+        starredSessions.length > 0 && <ShareAgendaButton event={eventQuery.data} />
+      }
+    >
+      <AgendaSyncNotice />
       <QueryContent query={query} skeleton={<ListSkeleton hasAvatar={false} />}>
         {([event]) => (
           <SessionList

@@ -1,6 +1,9 @@
 import { createElement } from 'react';
 import { TextInput } from 'react-native';
 import { FakeCamera } from '@/dev/standIns/FakeCamera';
+import { FakeFileStore } from '@/dev/standIns/fakeFileStore';
+import { FakeLocalNotifier } from '@/dev/standIns/fakeLocalNotifier';
+import { FakePushGateway } from '@/dev/standIns/fakePushGateway';
 import { fixedSignInGateway } from '@/dev/standIns/fixedSignInGateway';
 import { ScriptedSocket } from '@/dev/standIns/scriptedSocket';
 
@@ -33,11 +36,17 @@ function createFakeNetworkMonitor(isOnline) {
 /** A stand-in for every adapter but `httpAdapter`. */
 export function createFakeAdapters({ isOnline = true } = {}) {
   const socket = new ScriptedSocket();
+  const pushGateway = new FakePushGateway();
   return {
     apiUrl: 'https://api.example.org',
     socket,
     createSocket: () => socket,
     networkMonitor: createFakeNetworkMonitor(isOnline),
+    pushGateway,
+    createPushGateway: () => pushGateway,
+    localNotifier: new FakeLocalNotifier(),
+    backgroundTask: { register: jest.fn(), unregister: jest.fn() },
+    fileStore: new FakeFileStore(),
     secureStorage: createFakeSecureStorage(),
     signInGateway: fixedSignInGateway,
     camera: new FakeCamera(),

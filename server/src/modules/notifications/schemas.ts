@@ -5,13 +5,11 @@ import { createCursorSchema } from '../../http/pagination.ts';
 import { defineSocketMessage } from '../../realtime/messages.ts';
 
 /** Where a tap leads, within the notification's event. */
-export const deepLinkSchema = z
-  .discriminatedUnion('type', [
-    z.object({ type: z.enum(['session', 'attendee', 'page', 'sponsor']), id: z.uuid() }),
-    z.object({ type: z.enum(['connections', 'challenges', 'surveys']) }),
-    z.object({ type: z.literal('url'), url: z.string() }),
-  ])
-  .meta({ id: 'DeepLink' });
+export const deepLinkSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.enum(['session', 'attendee', 'page', 'sponsor']), id: z.uuid() }),
+  z.object({ type: z.enum(['connections', 'challenges', 'surveys']) }),
+  z.object({ type: z.literal('url'), url: z.string() }),
+]);
 
 export type DeepLink = z.infer<typeof deepLinkSchema>;
 

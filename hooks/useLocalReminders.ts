@@ -1,0 +1,39 @@
+import { focusManager, useQueries } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { getAgendaQuery } from '@/services/agenda';
+import { reconcileLocalReminders } from '@/services/localReminders';
+import { useNotificationPermission } from '@/services/notificationPermission';
+import { getSessionsQuery } from '@/services/sessions';
+import { applyAgendaChanges, useAgendaQueueStore } from '@/store/agendaQueue';
+import { useDeviceTimeZone } from '@/store/deviceTime';
+
+function listData<Data>(results: { data: Data | undefined }[]) {
+  return results.map(({ data }) => data);
+}
+
+/** Keeps a reminder scheduled on the phone for each starred session, so that it fires offline. */
+export function useLocalReminders(eventIds: string[]): void {
+  const permission = useNotificationPermission();
+  const timeZone = useDeviceTimeZone();
+  const changes = useAgendaQueueStore((state) => state.changes);
+  const schedules = useQueries({ queries: eventIds.map(getSessionsQuery), combine: listData });
+  const agendas = useQueries({ queries: eventIds.map(getAgendaQuery), combine: listData });
+
+  const starredSessions = useMemo(
+    () =>
+      eventIds.flatMap((eventId, index) => {
+        const starredIds = new Set(applyAgendaChanges(agendas[index] ?? [], eventId, changes));
+        return schedules[index]?.filter(({ id }) => starredIds.has(id)) ?? [];
+      }),
+    [eventIds, schedules, agendas, changes],
+  );
+
+  useEffect(() => {
+    if (!permission) return;
+    const reconcile = () =>
+      void reconcileLocalReminders(permission === 'granted' ? starredSessions : [], timeZone);
+    reconcile();
+    // Reminders that fired in the background leave room for later ones.
+    return focusManager.subscribe((isFocused) => isFocused && reconcile());
+  }, [permission, starredSessions, timeZone]);
+}
