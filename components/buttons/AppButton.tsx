@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from 'react-native-paper';
 import type { IconName } from '@/components/ui/Icon';
@@ -55,14 +56,14 @@ export function AppButton({
       mode={background ? 'contained' : 'text'}
       buttonColor={background && colors[background]}
       textColor={colors[foreground]}
-      icon={icon}
+      icon={icon && (({ color }) => <Ionicons name={icon} size={18} color={color} aria-hidden />)}
       loading={isPending}
       disabled={isDisabled || isPending}
       onPress={() => onPress()}
       accessibilityLabel={accessibilityLabel}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[{ borderRadius: size === 'small' ? 22 : 12 }, style]}
-      contentStyle={{ minHeight: sizeStyle.height }}
+      contentStyle={{ minHeight: sizeStyle.height, gap: background ? 8 : 0 }}
       labelStyle={[sizeStyle.label, { marginHorizontal: 16 }]}
     >
       {label}

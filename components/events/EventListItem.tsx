@@ -12,6 +12,8 @@ import { EventBanner } from './EventBanner';
 
 type Event = ApiSchema<'Event'>;
 
+const BANNER_ASPECT_RATIO = 2.6;
+
 function getStatusTag(event: Event, nowMs: number): TagProps {
   const status = getTimeStatus(event, nowMs);
   if (status === 'live') return { label: 'Happening now', icon: 'radio-outline' };
@@ -30,7 +32,7 @@ export function EventListItem({ event, onPress }: { event: Event; onPress(): voi
       onPress={onPress}
       style={tw`overflow-hidden rounded-3xl p-0`}
     >
-      <EventBanner bannerUrl={event.bannerUrl} style={tw`aspect-[2.6] w-full`} />
+      <EventBanner bannerUrl={event.bannerUrl} style={{ aspectRatio: BANNER_ASPECT_RATIO }} />
       <View style={tw`gap-1.5 p-4`}>
         <AppText variant="overline" color="primary" numberOfLines={1}>
           {summary}
