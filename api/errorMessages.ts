@@ -29,6 +29,20 @@ const ERROR_MESSAGES: Partial<Record<RequestErrorCode, string>> = {
   attendance_mode_locked: "You're already checked in. Ask staff to change how you attend.",
   in_person_required: 'This is for in-person attendees.',
 
+  // Printing and schedule import
+  nothing_to_print: 'There is nothing of that kind to print yet.',
+  schedule_unreadable: "That file can't be read. Save it as CSV or XLSX, without a password.",
+  schedule_unclosed_quote:
+    'A quotation mark is opened and never closed. Save the file again from your spreadsheet.',
+  schedule_header_not_found:
+    'No row names the columns. The file needs a title, a date, a start time and an end time, as in the template.',
+  schedule_duplicate_column: 'Two columns have the same name. Rename or remove one.',
+  schedule_ambiguous_dates:
+    "The dates could be day/month or month/day. Write them like 2027-07-15, or check the event's dates.",
+  schedule_ambiguous_times:
+    'The times could be morning or afternoon. Add AM and PM, or use a 24-hour clock.',
+  schedule_too_many_rows: 'A schedule can have at most 5,000 rows.',
+
   // Content and notifications
 
   // Badges, connections and challenges

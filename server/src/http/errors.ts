@@ -16,6 +16,8 @@ export const problemSchema = z
     retryAfterSeconds: z.int().optional(),
     /** Set with `attendance_mode_required`, so that the app can name the event when it asks. */
     eventName: z.string().optional(),
+    /** The row of an imported file that caused the error. */
+    rowNumber: z.int().optional(),
   })
   .meta({ id: 'Problem' });
 
