@@ -20,7 +20,10 @@ function hasStartChanged({ before, after }: SessionRevision): boolean {
   return before.startsAt.getTime() !== after.startsAt.getTime();
 }
 
-function describeTimeAndRoom({ startsAt, endsAt, room }: ScheduledSession, timeZone: string) {
+export function describeTimeAndRoom(
+  { startsAt, endsAt, room }: ScheduledSession,
+  timeZone: string,
+) {
   const start = formatInTimeZone(startsAt, timeZone, 'EEE, MMM d, h:mm a');
   const end = formatInTimeZone(endsAt, timeZone, 'h:mm a zzz');
   return [`${start} – ${end}`, room].filter(Boolean).join(' · ');
