@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { userAccess } from '../../http/access.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { createListSchema } from '../../http/fields.ts';
+import { deleteAccount } from './deletion.ts';
 import { profileInputSchema, profileSchema } from './schemas.ts';
 import { getUser, listChapters, serializeUser, updateProfile } from './service.ts';
 
@@ -26,6 +27,15 @@ export const userRoutes = [
     response: profileSchema,
     handler: async (context, { user, body }) =>
       serializeUser(await updateProfile(context, user.id, body)),
+  }),
+
+  defineRoute({
+    method: 'delete',
+    path: '/me',
+    operationId: 'deleteAccount',
+    summary: "Delete the caller's account; his posts, wins and survey answers stay, anonymized",
+    access: userAccess,
+    handler: (context, { user }) => deleteAccount(context, user.id),
   }),
 
   defineRoute({
