@@ -5,6 +5,7 @@ import type { IdentityProvider } from './adapters/identityProvider.ts';
 import type { MediaStore } from './adapters/mediaStore.ts';
 import type { PushGateway } from './adapters/pushGateway.ts';
 import type { Database } from './db/client.ts';
+import { DEADLOCK_DETECTED, getErrorCode } from './db/errors.ts';
 import type { Clock } from './utils/time.ts';
 
 export interface Settings {
@@ -39,12 +40,12 @@ export interface Context extends Dependencies {
   parent?: Context;
 }
 
-/** Runs `work` in a transaction, or in the enclosing one when `context` already has one. */
-export async function runTransaction<Result>(
+const MAX_DEADLOCK_RETRY_COUNT = 2;
+
+async function commitTransaction<Result>(
   context: Context,
   work: (context: Context) => Promise<Result>,
 ): Promise<Result> {
-  if (context.parent) return work(context);
   const callbacks: (() => void)[] = [];
   const result = await context.database.transaction((database) =>
     work({
@@ -56,6 +57,25 @@ export async function runTransaction<Result>(
   );
   for (const callback of callbacks) callback();
   return result;
+}
+
+/**
+ * Runs `work` in a transaction, or in the enclosing one when `context` already has one. It is run
+ * again if PostgreSQL aborts it to break a deadlock, so side effects belong in `runAfterCommit`.
+ */
+export async function runTransaction<Result>(
+  context: Context,
+  work: (context: Context) => Promise<Result>,
+): Promise<Result> {
+  if (context.parent) return work(context);
+  for (let retryCount = 0; ; retryCount++) {
+    try {
+      return await commitTransaction(context, work);
+    } catch (error) {
+      if (getErrorCode(error) !== DEADLOCK_DETECTED || retryCount === MAX_DEADLOCK_RETRY_COUNT)
+        throw error;
+    }
+  }
 }
 
 /**

@@ -35,7 +35,7 @@ export function createServer(
   options: ServerOptions = {},
 ): ConclaveServer {
   const pool = createPool(dependencies.databaseUrl, dependencies.logger);
-  const { socketServer, closeSocketServer } = createSocketServer(dependencies);
+  const { socketServer, waitUntilListening, closeSocketServer } = createSocketServer(dependencies);
   const context: Context = {
     ...dependencies,
     pool,
@@ -53,6 +53,7 @@ export function createServer(
   return {
     context,
     async listen(port, host) {
+      await waitUntilListening();
       httpServer.listen({ port, host, backlog: LISTEN_BACKLOG });
       await once(httpServer, 'listening');
       return (httpServer.address() as AddressInfo).port;

@@ -15,6 +15,7 @@ export function createPool(databaseUrl: string, logger: Logger, maxConnectionCou
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // An 'error' event without a listener terminates the process. A checked-out client emits on
   // itself; an idle client also emits on the pool.

@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 
 export const UNIQUE_VIOLATION = '23505';
 export const FOREIGN_KEY_VIOLATION = '23503';
+export const DEADLOCK_DETECTED = '40P01';
 
 /** SQLSTATE classes 08 (connection), 53 (resources) and 57P (shutdown), and socket errors. */
 const UNAVAILABLE_CODE_PATTERN = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOST)/;

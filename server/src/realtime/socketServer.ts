@@ -1,35 +1,38 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server as SocketServer, type Socket } from 'socket.io';
 import type { Context, Dependencies } from '../context.ts';
-import { createPool } from '../db/client.ts';
 import { convertToApiError } from '../http/errors.ts';
 import { parseInput } from '../http/input.ts';
 import { type Account, authenticateAccessToken } from '../modules/auth/accounts.ts';
 import { type Channel, channelSchema, isRoomOfChannel, listAuthorizedRooms } from './channels.ts';
+import { createClusterAdapter } from './clusterAdapter.ts';
 import { rooms } from './rooms.ts';
 
-/** NOTIFY payloads must be shorter than 8,000 bytes; the adapter's default admits exactly 8,000. */
-const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
 /** Clients send only channel joins and leaves. Writes go over REST. */
 const MAX_INCOMING_MESSAGE_BYTES = 4096;
 
-export function createSocketServer({ databaseUrl, logger }: Dependencies) {
-  const adapterPool = createPool(databaseUrl, logger, 4);
+export function createSocketServer(dependencies: Dependencies) {
+  // An instance that is not listening misses messages, revocations included. It therefore drops
+  // its sockets and refuses new ones; the apps retry, are authorized again and refetch.
+  const cluster = createClusterAdapter(dependencies, () =>
+    socketServer.local.disconnectSockets(true),
+  );
   const socketServer = new SocketServer({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_INCOMING_MESSAGE_BYTES,
-    adapter: createAdapter(adapterPool, {
-      payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES,
-      errorHandler: (error) => logger.warn({ err: error }, 'Socket adapter query failed'),
-    }),
+    adapter: cluster.adapter,
   });
+  socketServer.use((_socket, next) =>
+    next(cluster.isListening() ? undefined : new Error('service_unavailable')),
+  );
+
   return {
     socketServer,
+    waitUntilListening: cluster.waitUntilListening,
     /** Also closes the attached HTTP server. */
     async closeSocketServer() {
       await socketServer.close();
-      await adapterPool.end();
+      await cluster.close();
     },
   };
 }
