@@ -35,14 +35,12 @@ async function createAudienceFixture() {
     attended: await createTestMember(event),
   };
   await members.starred.api.put(`/agenda-items/${session.id}`);
-  await database
-    .insert(sessionAttendances)
-    .values({
-      sessionId: session.id,
-      eventId: event.id,
-      userId: members.attended.id,
-      checkedInAt: clock.now(),
-    });
+  await database.insert(sessionAttendances).values({
+    sessionId: session.id,
+    eventId: event.id,
+    userId: members.attended.id,
+    checkedInAt: clock.now(),
+  });
   return { event, session, members };
 }
 
