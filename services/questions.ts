@@ -89,6 +89,7 @@ export function useAskQuestion(session: SessionReference) {
 
 /** Adds or withdraws the member's upvote, and shows the result at once. */
 export function useToggleUpvote(session: SessionReference) {
+  const queryClient = useQueryClient();
   const patchQuestions = usePatchQuestions(session);
   return useMutation({
     // A shared scope sends quick taps in order.
@@ -99,7 +100,10 @@ export function useToggleUpvote(session: SessionReference) {
       }),
     onMutate: ({ id, isUpvoted }) => patchQuestions((items) => applyUpvote(items, id, !isUpvoted)),
     onSuccess: (question) => patchQuestions((items) => mergeStates(items, [question])),
-    onError: (_error, { id, isUpvoted }) =>
-      patchQuestions((items) => applyUpvote(items, id, isUpvoted)),
+    onError(_error, { id, isUpvoted }) {
+      patchQuestions((items) => applyUpvote(items, id, isUpvoted));
+      // After a timeout the upvote may have been stored.
+      void queryClient.invalidateQueries(getQuestionsQuery(session));
+    },
   });
 }

@@ -42,7 +42,7 @@ export function ActivitySheet({ session }: { session: ApiSchema<'Session'> }) {
           <ActivityTabs activity={activity} onPress={expandSheet} />
         </View>
       )}
-      <ActivityList activity={activity} />
+      <ActivityList key={activity.tab} activity={activity} />
       {activity.tab === 'questions' && (
         <View style={tw`border-t border-outlineVariant px-5 py-3`}>
           <QuestionComposer session={session} />

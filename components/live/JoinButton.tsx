@@ -21,7 +21,10 @@ export function JoinButton({ session }: { session: ApiSchema<'Session'> }) {
   function getDisabledReason(): string | undefined {
     const opensAtMs = Date.parse(session.startsAt) - JOIN_LEAD_MS;
     if (getTimeStatus(session, nowMs) === 'ended') return 'This session has ended';
-    if (nowMs < opensAtMs) return `Opens ${formatDayAndTime(opensAtMs, nowMs, timeZone)}`;
+    if (nowMs < opensAtMs) {
+      const opensAt = formatDayAndTime(opensAtMs, nowMs, timeZone);
+      return `Opens ${opensAt.replace(/^(Today|Tomorrow)/, (day) => day.toLowerCase())}`;
+    }
     if (!session.virtualRoomId) return "Staff haven't added the stream yet";
     return isOnline ? undefined : 'Connect to join';
   }

@@ -39,7 +39,7 @@ function PollForm({ eventId, sessionId = '', poll }: PollFormProps) {
         poll && {
           label: 'Delete poll',
           title: 'Delete this poll?',
-          message: 'The question and its answers are removed. Attendees never saw this draft.',
+          message: 'Its answers, and any votes, will be deleted too.',
           onDelete: () => deletePoll.mutateAsync(poll),
         }
       }

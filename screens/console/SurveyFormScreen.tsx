@@ -70,7 +70,9 @@ function SurveyForm(props: SurveyFormProps) {
   const [defaultValues] = useState(() => createDefaultValues(props));
   const form = useForm({ resolver: zodResolver(surveyFormSchema), defaultValues });
   const { control } = form;
-  const responseCount = survey?.responseCount ?? 0;
+  const isFrozen = !!survey?.responseCount;
+  // `survey` is as it was when the form opened; a deletion must name the current count.
+  const responseCount = useSurvey(eventId, survey?.id).data?.responseCount ?? 0;
   return (
     <FormScreen
       form={form}
@@ -87,7 +89,7 @@ function SurveyForm(props: SurveyFormProps) {
       }
     >
       <TextField control={control} name="title" label="Title" />
-      {survey && responseCount > 0 ? (
+      {isFrozen ? (
         <FrozenQuestions questions={survey.questions} />
       ) : (
         <>
