@@ -46,7 +46,7 @@ const ERROR_MESSAGES: Partial<Record<RequestErrorCode, string>> = {
   // Content and notifications
 
   // Badges, connections and challenges
-  scan_code_not_found: "That isn't a current Conclave code. Check it and try again.",
+  scan_code_not_found: 'Check the code, or ask staff for a current one.',
   different_event: 'This code belongs to a different event.',
   badge_scan_not_allowed: BADGE_SCAN_REFUSAL,
   badge_owner_not_on_site: BADGE_SCAN_REFUSAL,

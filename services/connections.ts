@@ -12,6 +12,7 @@ import { useSocketMessage } from '@/context/RealtimeContext';
 import { playHaptic } from '@/utils/haptics';
 import { patchCachedAttendee } from './attendees';
 import { getChallengesQuery } from './challenges';
+import { patchQueryData } from './patchQueryData';
 
 type Attendee = ApiSchema<'Attendee'>;
 type Connection = ApiSchema<'Connection'>;
@@ -45,15 +46,10 @@ export function storeConnection(
   attendeeId: string,
   connection?: Connection,
 ): void {
-  const connectionsQuery = getConnectionsQuery(eventId);
-  queryClient.setQueryData(connectionsQuery.queryKey, (connections) => {
-    const otherConnections = connections?.filter(({ attendee }) => attendee.id !== attendeeId);
-    return otherConnections && connection ? [connection, ...otherConnections] : otherConnections;
+  patchQueryData(queryClient, getConnectionsQuery(eventId).queryKey, (connections) => {
+    const otherConnections = connections.filter(({ attendee }) => attendee.id !== attendeeId);
+    return connection ? [connection, ...otherConnections] : otherConnections;
   });
-  // A response in flight may predate the change, and would overwrite the patch.
-  if (queryClient.isFetching(connectionsQuery) > 0) {
-    void queryClient.invalidateQueries(connectionsQuery);
-  }
   patchCachedAttendee(queryClient, eventId, {
     id: attendeeId,
     connectionStatus: connection?.attendee.connectionStatus ?? 'none',

@@ -9,6 +9,7 @@ import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { useSocketMessage } from '@/context/RealtimeContext';
 import { removeById, upsertById } from '@/utils/collections';
+import { patchQueryData } from './patchQueryData';
 
 type Drawing = ApiSchema<'Drawing'>;
 
@@ -33,7 +34,7 @@ function getStaffDrawingQuery(drawingId: string) {
 
 function storeDrawing(queryClient: QueryClient, drawing: Drawing): void {
   const { queryKey } = getDrawingsQuery(drawing.eventId);
-  queryClient.setQueryData(queryKey, (drawings) => drawings && upsertById(drawings, [drawing]));
+  patchQueryData(queryClient, queryKey, (drawings) => upsertById(drawings, [drawing]));
 }
 
 function storeStaffDrawing(queryClient: QueryClient, drawing: ApiSchema<'StaffDrawing'>): void {
@@ -43,7 +44,7 @@ function storeStaffDrawing(queryClient: QueryClient, drawing: ApiSchema<'StaffDr
 
 function removeDrawing(queryClient: QueryClient, eventId: string, drawingId: string): void {
   const { queryKey } = getDrawingsQuery(eventId);
-  queryClient.setQueryData(queryKey, (drawings) => drawings && removeById(drawings, [drawingId]));
+  patchQueryData(queryClient, queryKey, (drawings) => removeById(drawings, [drawingId]));
 }
 
 export function useDrawings(eventId: string) {

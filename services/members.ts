@@ -104,6 +104,13 @@ export function useUndoCheckIn() {
   );
 }
 
+export function useUndoSessionCheckIn() {
+  return useMutation({
+    mutationFn: (path: { sessionId: string; userId: string }) =>
+      requestApi('delete', '/sessions/{sessionId}/check-ins/{userId}', { path }),
+  });
+}
+
 export function useReissueBadge(registrationId: string) {
   return useRegistrationMutation(() =>
     requestApi('post', '/registrations/{registrationId}/code-rotations', {

@@ -51,6 +51,7 @@ export function ChallengeCelebration() {
           aria-live="polite"
           style={tw`w-full max-w-80 items-center gap-2 rounded-[32px] bg-tertiaryContainer p-6`}
         >
+          <Confetti />
           <IconDisc name="trophy" tone="gold" size={80} />
           <AppText
             variant="display"
@@ -60,7 +61,6 @@ export function ChallengeCelebration() {
             {completion.title}
           </AppText>
           <AppText style={tw`text-center`}>{describePoints(completion)}</AppText>
-          <Confetti />
         </Animated.View>
       </View>
     </Portal>

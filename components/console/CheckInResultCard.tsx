@@ -1,32 +1,28 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import type { ApiSchema } from '@/api/types';
 import { AppButton } from '@/components/buttons/AppButton';
 import { OutcomePicture } from '@/components/scan/OutcomePicture';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/context/ThemeContext';
-import { useUndoCheckIn } from '@/services/members';
+import { useUndoCheckIn, useUndoSessionCheckIn } from '@/services/members';
 import type { ScanOutcome } from '@/utils/scanOutcomes';
 import { joinMetadata } from '@/utils/text';
 import { showToast } from '@/utils/toast';
 
 interface CheckInResultCardProps {
   outcome: ScanOutcome;
-  /** Set when this scan checked the member in to the event. */
-  undoableRegistrationId?: string;
+  result?: ApiSchema<'ScanResult'>;
   onUndone(): void;
   onRetry(): void;
 }
 
 /** The last scan's outcome. It leaves the camera running, and the next scan replaces it. */
-export function CheckInResultCard({
-  outcome,
-  undoableRegistrationId,
-  onUndone,
-  onRetry,
-}: CheckInResultCardProps) {
+export function CheckInResultCard({ outcome, result, onUndone, onRetry }: CheckInResultCardProps) {
   const { tw } = useTheme();
   const undoCheckIn = useUndoCheckIn();
+  const undoSessionCheckIn = useUndoSessionCheckIn();
   const { title, message, member, tone, isRetryable } = outcome;
   const color = tone === 'error' || tone === 'tertiary' ? tone : 'primary';
   const announcement = joinMetadata(title, member?.displayName, message);
@@ -35,6 +31,15 @@ export function CheckInResultCard({
   function handleUndone() {
     showToast('success', 'Check-in undone', member?.displayName);
     onUndone();
+  }
+
+  function undoScan() {
+    const options = { onSuccess: handleUndone };
+    if (result?.outcome === 'event_check_in') {
+      undoCheckIn.mutate(result.member.registration.id, options);
+    } else if (result?.outcome === 'session_check_in') {
+      undoSessionCheckIn.mutate({ sessionId: result.sessionId, userId: result.member.id }, options);
+    }
   }
 
   return (
@@ -54,13 +59,13 @@ export function CheckInResultCard({
         </AppText>
       </View>
       {isRetryable && <AppButton size="small" variant="tonal" label="Retry" onPress={onRetry} />}
-      {undoableRegistrationId && (
+      {result && !result.isRepeat && (
         <AppButton
           size="small"
           variant="neutral"
           label="Undo"
-          isPending={undoCheckIn.isPending}
-          onPress={() => undoCheckIn.mutate(undoableRegistrationId, { onSuccess: handleUndone })}
+          isPending={undoCheckIn.isPending || undoSessionCheckIn.isPending}
+          onPress={undoScan}
         />
       )}
     </Card>

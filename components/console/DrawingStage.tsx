@@ -25,6 +25,7 @@ function StageContent({
   if (drawnAt && remainingSeconds === undefined) {
     return (
       <>
+        <Confetti />
         <View style={tw`rounded-full bg-tertiaryFixed p-1.5`}>
           <Avatar name={winner?.displayName ?? ''} photoUrl={winner?.photoUrl} size={DISC_SIZE} />
         </View>
@@ -37,7 +38,6 @@ function StageContent({
         <AppText color="onBrandVariant" style={tw`text-center`}>
           {winner && formatAffiliation(winner)}
         </AppText>
-        <Confetti />
       </>
     );
   }

@@ -3,6 +3,7 @@ import type { ApiSchema } from '@/api/types';
 import { IconAction } from '@/components/buttons/IconAction';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { confirmBlock, useBlockMember, useUnblockMember } from '@/services/blocks';
 import { useConnectionAction } from '@/services/connections';
 import { requestConfirmation } from '@/store/confirmation';
 
@@ -15,6 +16,13 @@ export function AttendeeMenu({ eventId, attendee }: AttendeeMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
   const isOnline = useIsOnline();
   const { pendingAction, runAction } = useConnectionAction(eventId, attendee);
+  const blockMember = useBlockMember();
+  const unblockMember = useUnblockMember();
+  const isPending = pendingAction !== undefined || blockMember.isPending || unblockMember.isPending;
+
+  async function blockAttendee() {
+    if (await confirmBlock(attendee.displayName)) blockMember.mutate(attendee.id);
+  }
 
   async function confirmDisconnect() {
     const isConfirmed = await requestConfirmation({
@@ -32,7 +40,7 @@ export function AttendeeMenu({ eventId, attendee }: AttendeeMenuProps) {
       <IconAction
         icon="ellipsis-horizontal"
         label="More actions"
-        isDisabled={!isOnline || pendingAction !== undefined}
+        isDisabled={!isOnline || isPending}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
@@ -47,6 +55,20 @@ export function AttendeeMenu({ eventId, attendee }: AttendeeMenuProps) {
             tone: 'error',
             onPress: confirmDisconnect,
           },
+          attendee.isBlocked
+            ? {
+                title: 'Unblock',
+                subtitle: 'See his posts and requests again',
+                icon: 'eye-outline',
+                onPress: () => unblockMember.mutate(attendee.id),
+              }
+            : {
+                title: 'Block',
+                subtitle: 'Hide his posts and requests',
+                icon: 'ban-outline',
+                tone: 'error',
+                onPress: blockAttendee,
+              },
         ]}
       />
     </>

@@ -58,6 +58,7 @@ export function ScanResultSheet({
   return (
     <Sheet title={title} isOpen onClose={onClose}>
       <View accessible aria-live="polite" style={tw`items-center gap-1 pb-3`}>
+        {earnedPoints !== undefined && <Confetti />}
         <View style={tw`mb-2`}>
           <OutcomePicture outcome={outcome} size={96} />
         </View>
@@ -72,13 +73,10 @@ export function ScanResultSheet({
           </>
         )}
         {earnedPoints !== undefined && (
-          <>
-            <AppText
-              variant="display"
-              color="tertiary"
-            >{`+${formatCount(earnedPoints, 'point')}`}</AppText>
-            <Confetti />
-          </>
+          <AppText
+            variant="display"
+            color="tertiary"
+          >{`+${formatCount(earnedPoints, 'point')}`}</AppText>
         )}
         <AppText style={tw`text-center text-[15px]`}>{message}</AppText>
       </View>

@@ -21,7 +21,6 @@ export function CheckInScannerScreen({ navigation, route }: StackScreenProps<'Ch
     intent: 'check_in',
     sessionId: session?.id,
   });
-  const isUndoable = result?.outcome === 'event_check_in' && !result.isRepeat;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   function changeTarget(target: ApiSchema<'Session'> | undefined) {
@@ -60,7 +59,8 @@ export function CheckInScannerScreen({ navigation, route }: StackScreenProps<'Ch
         {outcome && (
           <CheckInResultCard
             outcome={outcome}
-            undoableRegistrationId={isUndoable ? result.member.registration.id : undefined}
+            key={outcome.member?.id}
+            result={result}
             onUndone={clearOutcome}
             onRetry={retryLastCode}
           />

@@ -10,11 +10,29 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
+import { Tag } from '@/components/ui/Tag';
 import { useTheme } from '@/context/ThemeContext';
 import type { StackScreenProps } from '@/navigators/types';
 import { useEvent } from '@/services/events';
 import { useEventOverview } from '@/services/members';
+import { useEventPolls } from '@/services/polls';
+import { useModerationQueue } from '@/services/posts';
 import { formatNumber } from '@/utils/text';
+
+function WaitingReportsTag({ eventId }: { eventId: string }) {
+  const { data: posts = [], hasNextPage } = useModerationQueue(eventId, 'reported');
+  return (
+    posts.length > 0 && (
+      <Tag tone="error" label={`${posts.length}${hasNextPage ? '+' : ''} waiting`} />
+    )
+  );
+}
+
+function LivePollsTag({ eventId }: { eventId: string }) {
+  const liveCount =
+    useEventPolls(eventId).data?.filter(({ status }) => status === 'live').length ?? 0;
+  return liveCount > 0 && <Tag label={`${liveCount} live`} />;
+}
 
 function renderMenuCounts(overview: ApiSchema<'EventOverview'>) {
   const renderCount = (count: number) =>
@@ -75,7 +93,11 @@ export function ConsoleHomeScreen({ navigation, route }: StackScreenProps<'Conso
         )}
         <ConsoleMenu
           eventId={eventId}
-          trailingByScreen={overviewQuery.data && renderMenuCounts(overviewQuery.data)}
+          trailingByScreen={{
+            Moderation: <WaitingReportsTag eventId={eventId} />,
+            ConsolePolls: <LivePollsTag eventId={eventId} />,
+            ...(overviewQuery.data && renderMenuCounts(overviewQuery.data)),
+          }}
         />
       </ScrollContent>
     </Screen>

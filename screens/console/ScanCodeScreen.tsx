@@ -16,7 +16,7 @@ import { showToast } from '@/utils/toast';
 const TEXTS_BY_TYPE = {
   event: {
     label: 'Check-in code',
-    instruction: 'Open Scan in Conclave and point it here to check in.',
+    instruction: 'Scan with Conclave to check in.',
   },
   session: {
     label: 'Door code',

@@ -227,6 +227,18 @@ describe('session check-in', () => {
     expect(body).toMatchObject({ isRepeat: true, checkedInAt: START_TIME.toISOString() });
   });
 
+  it('stops counting toward a challenge once undone', async () => {
+    const member = await createTestMember(event);
+    const { id: sessionId } = await createTestSession(event);
+    const { id } = await createTestChallenge(event, { kind: 'attend_session', targetCount: 2 });
+    await checkInAsStaff(member, { sessionId }).expect(200);
+
+    await staff.api.delete(`/sessions/${sessionId}/check-ins/${member.id}`).expect(204);
+
+    const { items } = await getEventResource(member, 'challenges');
+    expect(items.find((challenge) => challenge.id === id).count).toBe(0);
+  });
+
   it("refuses another event's session", async () => {
     const { id: sessionId } = await createTestSession(await createTestEvent());
 

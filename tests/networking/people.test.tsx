@@ -130,6 +130,16 @@ describe('profile', () => {
     expect(api.getRequests('deleteConnection')[0].params).toEqual({ connectionId: CONNECTED.id });
   });
 
+  it('blocks after a confirmation', async () => {
+    const { api } = await renderProfile();
+
+    await pressControl('More actions');
+    await pressControl(/^Block/);
+    await confirmDialog('Block');
+
+    expect(api.getRequests('blockMember')[0].params).toEqual({ userId: ATTENDEE.id });
+  });
+
   it('hides the links when the other member disconnects, even if the refetch fails', async () => {
     const { api, emitMessage } = await renderProfile({ getAttendee: CONNECTED_PROFILE });
     await screen.findByText('example.org/andre');

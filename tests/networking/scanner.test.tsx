@@ -182,6 +182,18 @@ describe('staff scanner', () => {
     });
   });
 
+  it("undoes a check-in at a session's door", async () => {
+    const app = await renderDesk({ scanCode: SESSION_CHECK_IN });
+    await presentCode(app);
+
+    await pressControl('Undo');
+
+    expect(app.api.getRequests('undoSessionCheckIn')[0].params).toEqual({
+      sessionId: SESSIONS.live.id,
+      userId: EVENT_MEMBER.id,
+    });
+  });
+
   it("scans at the chosen session's door", async () => {
     const app = await renderDesk({ scanCode: SESSION_CHECK_IN });
     await pressControl('Checking in at: Event desk');

@@ -106,12 +106,13 @@ async function seedQrChallenges(context: Context, demo: Demo) {
     { title: 'Visit the sponsor hall', points: 50, description: 'The code is at the far booth.' },
     { title: "Find the founders' exhibit", points: 30, description: 'Look beside the charter.' },
     { title: 'Pack a book bag', points: 25, description: 'Ask at the service project table.' },
+    { title: 'Sign the guest book', points: 15, description: 'It is open in the lobby.' },
   ];
   for (const [templateIndex, template] of templates.entries()) {
-    const pastContext = rewindClock(context, 160 - templateIndex * 30);
+    const pastContext = rewindClock(context, 160 - templateIndex * 25);
     const challenge = await createChallenge(pastContext, eventId, { ...template, kind: 'qr_scan' });
     const userIds = listCheckedInCrowd(demo)
-      .filter((_, index) => index % (2 + templateIndex * 5) === 1)
+      .filter((_, index) => index % (2 + templateIndex * 3) === templateIndex)
       .map(({ userId }) => userId);
     if (templateIndex === 0) userIds.push(demo.logins.onSite.id);
     const awards = userIds.map((userId) => ({ userId, challenge }));

@@ -6,6 +6,7 @@ import { defineRoute } from '../../http/defineRoute.ts';
 import { getChallengeCode, rotateChallengeCode, rotateCheckInCode } from './rotation.ts';
 import { scanCodeSchema, scanInputSchema, scanResultSchema } from './schemas.ts';
 import { processScan } from './service.ts';
+import { undoSessionCheckIn } from './sessionCheckIn.ts';
 
 const sessionStaffAccess = allowStaffOn(sessions, 'sessionId');
 const challengeStaffAccess = allowStaffOn(challenges, 'challengeId');
@@ -20,6 +21,15 @@ export const scanRoutes = [
     body: scanInputSchema,
     response: scanResultSchema,
     handler: (context, { body, ...account }) => processScan(context, account, body),
+  }),
+
+  defineRoute({
+    method: 'delete',
+    path: '/sessions/{sessionId}/check-ins/{userId}',
+    operationId: 'undoSessionCheckIn',
+    summary: "Undo a member's check-in at the session's door",
+    access: sessionStaffAccess,
+    handler: (context, { params }) => undoSessionCheckIn(context, params.sessionId, params.userId),
   }),
 
   defineRoute({

@@ -31,6 +31,23 @@ export function assertWithinCheckInWindow({ clock }: Context, { id, startsAt, en
   }
 }
 
+function matchAttendance(sessionId: string, userId: string) {
+  return and(eq(sessionAttendances.sessionId, sessionId), eq(sessionAttendances.userId, userId));
+}
+
+/** Idempotent. Time in the virtual room stays, and so do points that were already credited. */
+export function undoSessionCheckIn(context: Context, sessionId: string, userId: string) {
+  return runTransaction(context, async ({ database }) => {
+    const isAttendance = matchAttendance(sessionId, userId);
+    await database.update(sessionAttendances).set({ checkedInAt: null }).where(isAttendance);
+    const hasNoVirtualTime = and(
+      eq(sessionAttendances.virtualSeconds, 0),
+      isNull(sessionAttendances.lastHeartbeatAt),
+    );
+    await database.delete(sessionAttendances).where(and(isAttendance, hasNoVirtualTime));
+  });
+}
+
 /** Idempotent: a repeat keeps the first check-in time. */
 export function checkInToSession(context: Context, session: Session, registrationId: string) {
   return runTransaction(context, async (context): Promise<ScanResult> => {
@@ -58,9 +75,7 @@ export function checkInToSession(context: Context, session: Session, registratio
     const [attendance] = await database
       .select()
       .from(sessionAttendances)
-      .where(
-        and(eq(sessionAttendances.sessionId, sessionId), eq(sessionAttendances.userId, userId)),
-      );
+      .where(matchAttendance(sessionId, userId));
     return { ...result, isRepeat: true, checkedInAt: attendance?.checkedInAt ?? now };
   });
 }
