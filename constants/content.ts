@@ -37,7 +37,7 @@ export const AUDIENCE_LABELS: Record<ApiSchema<'AnnouncementTargetType'>, string
   all: 'Everyone',
   in_person: 'In person',
   remote: 'Remote',
-  session: 'One session',
+  session: 'Session',
 };
 
 const OFFICE_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument';

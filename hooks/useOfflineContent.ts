@@ -8,8 +8,10 @@ import { useEvent, useEvents } from '@/services/events';
 import { getOfflineImageQuery } from '@/services/files';
 import { useNotificationFeed } from '@/services/notifications';
 import { usePages } from '@/services/pages';
+import { useProfile } from '@/services/profile';
 import { useSpeakers } from '@/services/speakers';
 import { useSponsors } from '@/services/sponsors';
+import { getThumbnailUrl } from '@/utils/files';
 import { useIsOnline } from './useIsOnline';
 
 /** Bounds what a large event downloads unasked. Other images are cached when they are first shown. */
@@ -21,6 +23,7 @@ const listPresent = (urls: (string | null | undefined)[]) => urls.flatMap((url) 
 /** Loads an event's content ahead of use, so that screens never opened also work offline. */
 export function useOfflineContent(eventId: string): void {
   const isOnline = useIsOnline();
+  const profile = useProfile().data;
   const event = useEvent(eventId).data;
   const speakers = useSpeakers(eventId).data ?? [];
   const sponsors = useSponsors(eventId).data ?? [];
@@ -35,6 +38,7 @@ export function useOfflineContent(eventId: string): void {
   useQueries({ queries: [...new Set(mapUrls)].map(getOfflineImageQuery) });
 
   const thumbnailUrls = listPresent([
+    profile?.photoUrl,
     ...sponsors.map(({ logoUrl }) => logoUrl),
     ...speakers.map(({ photoUrl }) => photoUrl),
   ]);
@@ -44,7 +48,7 @@ export function useOfflineContent(eventId: string): void {
       0,
       MAX_ANNOUNCEMENT_IMAGE_COUNT,
     ),
-    ...thumbnailUrls.slice(0, MAX_THUMBNAIL_COUNT).map((url) => `${url}?variant=thumbnail`),
+    ...thumbnailUrls.slice(0, MAX_THUMBNAIL_COUNT).map(getThumbnailUrl),
   ].join(' ');
   useEffect(() => {
     if (!isOnline || imageUrlList === '') return;

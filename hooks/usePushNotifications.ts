@@ -19,7 +19,7 @@ export function usePushNotifications(): void {
   const [gateway] = useState(() => createPushGateway(client, localNotifier));
   const [openedTarget, setOpenedTarget] = useState<NotificationTarget>();
 
-  // A query, so that it waits for the network and is retried. 'static' exempts it from refetches.
+  // A query, so that it waits for the network and is retried until it has succeeded once.
   useQuery({
     queryKey: ['deviceRegistration'],
     async queryFn() {
@@ -27,7 +27,7 @@ export function usePushNotifications(): void {
       await backgroundTask.register();
       return null;
     },
-    staleTime: 'static',
+    staleTime: ({ state }) => (state.status === 'success' ? 'static' : 0),
   });
 
   const handleNotification = useEffectEvent(async (notification: ApiSchema<'Notification'>) => {

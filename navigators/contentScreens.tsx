@@ -14,7 +14,7 @@ import { PageImageScreen } from '@/screens/content/PageImageScreen';
 import { PagesScreen } from '@/screens/content/PagesScreen';
 import { SponsorDetailScreen } from '@/screens/content/SponsorDetailScreen';
 import { SponsorsScreen } from '@/screens/content/SponsorsScreen';
-import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+import { NotificationFeedScreen } from '@/screens/notifications/NotificationFeedScreen';
 import { Stack } from './stack';
 import type { EventParams } from './types';
 
@@ -41,7 +41,7 @@ export type ContentParamList = {
 
 export const contentScreens = (
   <>
-    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="Notifications" component={NotificationFeedScreen} />
     <Stack.Screen name="Sponsors" component={SponsorsScreen} />
     <Stack.Screen name="SponsorDetail" component={SponsorDetailScreen} />
     <Stack.Screen name="Pages" component={PagesScreen} />

@@ -4,9 +4,9 @@ import { useSocketMessage } from '@/context/RealtimeContext';
 import { convertToNotification } from '@/utils/notifications';
 import { storeAnnouncement } from './announcements';
 import { storeDocument } from './documents';
+import { removeCollectionItem } from './eventCollection';
 import { removeFeedItem, updateFeedItem } from './notifications';
 import { storePage } from './pages';
-import { removeCollectionItem } from './queryCache';
 import { storeSponsor } from './sponsors';
 
 /** Applies staff's edits to the cached sponsors, pages, documents and announcements. */

@@ -1,4 +1,5 @@
 import {
+  focusManager,
   type InfiniteData,
   type QueryClient,
   useInfiniteQuery,
@@ -35,7 +36,8 @@ export function useNotificationFeed(eventId: string) {
     async queryFn({ pageParam, signal }) {
       const query = { eventId, cursor: pageParam || undefined };
       const page = await requestApi('get', '/notifications', { query, signal });
-      page.items.forEach(recordNotificationSeen);
+      // A refetch in the background shows the member nothing, so the background task still alerts.
+      if (focusManager.isFocused()) page.items.forEach(recordNotificationSeen);
       return page;
     },
     initialPageParam: '',

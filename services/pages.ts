@@ -1,21 +1,9 @@
-import {
-  type QueryClient,
-  queryOptions,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { compareStrings } from '@/utils/collections';
-import {
-  COLLECTION_QUERY_OPTIONS,
-  getCollectionKey,
-  patchQueryData,
-  removeCollectionItem,
-  selectById,
-  storeCollectionItem,
-} from './queryCache';
+import { defineEventCollection } from './eventCollection';
+import { patchQueryData } from './queryCache';
 
 type Page = ApiSchema<'ContentPage'>;
 
@@ -23,54 +11,29 @@ function comparePages(left: Page, right: Page): number {
   return left.sortOrder - right.sortOrder || compareStrings(left.id, right.id);
 }
 
-export function storePage(queryClient: QueryClient, page: Page): void {
-  storeCollectionItem(queryClient, 'pages', page, comparePages);
-}
+const pageCollection = defineEventCollection<Page, ApiSchema<'PageInput'>>({
+  name: 'pages',
+  compareItems: comparePages,
+  listItems: (eventId, signal) =>
+    requestApi('get', '/events/{eventId}/pages', { path: { eventId }, signal }),
+  createItem: (eventId, body) =>
+    requestApi('post', '/events/{eventId}/pages', { path: { eventId }, body }),
+  updateItem: (pageId, body) => requestApi('patch', '/pages/{pageId}', { path: { pageId }, body }),
+  deleteItem: (pageId) => requestApi('delete', '/pages/{pageId}', { path: { pageId } }),
+});
 
-function getPagesQuery(eventId: string) {
-  return queryOptions({
-    ...COLLECTION_QUERY_OPTIONS,
-    queryKey: getCollectionKey(eventId, 'pages'),
-    queryFn: async ({ signal }) =>
-      (await requestApi('get', '/events/{eventId}/pages', { path: { eventId }, signal })).items,
-  });
-}
-
-export function usePages(eventId: string) {
-  return useQuery(getPagesQuery(eventId));
-}
-
-export function usePage(eventId: string, pageId: string | undefined) {
-  return useQuery({ ...getPagesQuery(eventId), select: selectById(pageId)<Page> });
-}
-
-/** Creates a page, or edits the one with `pageId`. */
-export function useSavePage(eventId: string, pageId?: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body: ApiSchema<'PageInput'> & { version?: number }) =>
-      pageId
-        ? requestApi('patch', '/pages/{pageId}', { path: { pageId }, body })
-        : requestApi('post', '/events/{eventId}/pages', { path: { eventId }, body }),
-    onSuccess: (page) => storePage(queryClient, page),
-    meta: { hasInlineError: true },
-  });
-}
-
-export function useDeletePage(eventId: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (pageId: string) => requestApi('delete', '/pages/{pageId}', { path: { pageId } }),
-    onSuccess: (_result, id) =>
-      removeCollectionItem(queryClient, { collection: 'pages', eventId, id }),
-    meta: { hasInlineError: true },
-  });
-}
+export const {
+  storeItem: storePage,
+  useItems: usePages,
+  useItem: usePage,
+  useSaveItem: useSavePage,
+  useDeleteItem: useDeletePage,
+} = pageCollection;
 
 /** Exchanges the positions of two pages. */
 export function useSwapPages(eventId: string) {
   const queryClient = useQueryClient();
-  const { queryKey } = getPagesQuery(eventId);
+  const { queryKey } = pageCollection.getQuery(eventId);
   return useMutation({
     async mutationFn([firstId, secondId]: [string, string]) {
       const swappedIds = { [firstId]: secondId, [secondId]: firstId };

@@ -18,8 +18,10 @@ export function isReminderRecorded(id: string): boolean {
 export function updateRecordedReminders(addedIds: string[], removedIds: string[] = []): void {
   if (addedIds.length + removedIds.length === 0) return;
   useNotificationHistoryStore.setState(({ reminderIds }) => {
-    const keptIds = reminderIds.filter((id) => !removedIds.includes(id) && !addedIds.includes(id));
-    return { reminderIds: [...keptIds, ...addedIds].slice(-MAX_REMINDER_ID_COUNT) };
+    const remainingIds = reminderIds.filter(
+      (id) => !removedIds.includes(id) && !addedIds.includes(id),
+    );
+    return { reminderIds: [...remainingIds, ...addedIds].slice(-MAX_REMINDER_ID_COUNT) };
   });
 }
 

@@ -28,3 +28,7 @@ export function describeFile({
       : `${(sizeBytes / MEGABYTE).toFixed(1)} MB`;
   return joinMetadata(DOCUMENT_TYPES[mimeType]?.label, size);
 }
+
+export function getThumbnailUrl(mediaUrl: string): string {
+  return `${mediaUrl}?variant=thumbnail`;
+}

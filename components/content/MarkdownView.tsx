@@ -8,6 +8,9 @@ import { openExternalLink } from '@/utils/links';
 
 type Children = string | ReactNode[];
 
+const LIST_ITEM_STYLE: ViewStyle = { flexDirection: 'row', gap: 6 };
+const LIST_MARKER_STYLE: TextStyle = { minWidth: 18, textAlign: 'center' };
+
 /** Opens only safe links, and never loads an image: its host would see every reader's address. */
 class PageRenderer extends Renderer {
   constructor(private readonly styles: MarkedStyles) {
@@ -49,6 +52,27 @@ class PageRenderer extends Renderer {
 
   override linkImage(href: string, _imageUrl: string, description?: string) {
     return this.image(href, description);
+  }
+
+  override list(
+    isOrdered: boolean,
+    items: ReactNode[],
+    style?: ViewStyle,
+    _textStyle?: TextStyle,
+    startNumber = 1,
+  ) {
+    return (
+      <View key={this.getKey()} role="list" style={style}>
+        {items.map((item, index) => (
+          <View key={index} role="listitem" style={LIST_ITEM_STYLE}>
+            <AppText style={[this.styles.strong, LIST_MARKER_STYLE]}>
+              {isOrdered ? `${startNumber + index}.` : '•'}
+            </AppText>
+            {item}
+          </View>
+        ))}
+      </View>
+    );
   }
 
   // The library's table has fixed column widths that ignore the page's.
@@ -107,6 +131,7 @@ function createStyles({ tw, colors }: ReturnType<typeof useTheme>): MarkedStyles
     h4: minorHeading,
     h5: minorHeading,
     h6: minorHeading,
+    list: tw`gap-1.5`,
     paragraph: tw`py-0`,
     blockquote: tw`rounded-r-xl border-l-4 border-l-primary bg-primaryContainer py-3 pl-4 pr-4 opacity-100`,
     code: tw`rounded-xl bg-surfaceVariant`,

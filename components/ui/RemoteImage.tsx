@@ -1,6 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useMemo } from 'react';
 import { getApiUrl, getAuthorizationHeaders } from '@/api/client';
+import { getThumbnailUrl } from '@/utils/files';
 
 const FADE_DURATION_MS = 200;
 
@@ -12,7 +13,7 @@ interface RemoteImageProps extends Omit<ImageProps, 'source'> {
 
 export function RemoteImage({ url, isThumbnail = false, ...props }: RemoteImageProps) {
   const source = useMemo(() => {
-    const uri = getApiUrl(isThumbnail ? `${url}?variant=thumbnail` : url);
+    const uri = getApiUrl(isThumbnail ? getThumbnailUrl(url) : url);
     // An explicit cache key keeps cached images valid after the token is renewed.
     return { uri, cacheKey: uri, headers: getAuthorizationHeaders() };
   }, [url, isThumbnail]);

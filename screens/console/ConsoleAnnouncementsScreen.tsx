@@ -23,11 +23,7 @@ export function ConsoleAnnouncementsScreen({
         <ListRow
           icon="megaphone-outline"
           title={title}
-          subtitle={joinMetadata(
-            AUDIENCE_LABELS[targetType],
-            recipientCount !== undefined && formatCount(recipientCount, 'member'),
-            formatTimeAgo(sentAt, nowMs, timeZone),
-          )}
+          subtitle={`${joinMetadata(AUDIENCE_LABELS[targetType], recipientCount !== undefined && formatCount(recipientCount, 'member'))}\n${formatTimeAgo(sentAt, nowMs, timeZone)}`}
           onPress={() => navigation.navigate('AnnouncementForm', { eventId, announcementId: id })}
         />
       )}

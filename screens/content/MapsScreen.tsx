@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon, IconDisc } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -41,9 +41,6 @@ function MapCard({
           style={tw`border-b border-outlineVariant`}
         >
           <PageImage url={imageUrl} />
-          <View style={tw`absolute bottom-3 right-3`}>
-            <IconDisc name="expand-outline" tone="accent" size={36} />
-          </View>
         </Touchable>
       )}
       <Touchable
@@ -74,6 +71,11 @@ export function MapsScreen({ route }: StackScreenProps<'Maps'>) {
             data={pages.filter(({ kind }) => kind === 'map')}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <MapCard page={item} />}
+            ListHeaderComponent={
+              pages.some(({ kind }) => kind === 'map') ? (
+                <AppText variant="metadata">Tap a map to zoom in.</AppText>
+              ) : null
+            }
             ListEmptyComponent={
               <EmptyState
                 icon="map-outline"

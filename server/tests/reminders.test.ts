@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
+import { FakePushGateway } from '../dev/fakePushGateway.ts';
 import { notifications } from '../src/db/schema/notifications.ts';
 import { agendaItems } from '../src/db/schema/schedule.ts';
 import { users } from '../src/db/schema/users.ts';
@@ -56,6 +57,20 @@ it('pushes the reminder 10 minutes ahead', async () => {
     .toMatchObject([
       { payload: { body: 'Starts at 9:12 AM CDT · Wabash', link: { id: session.id } } },
     ]);
+});
+
+it("sends the reminder to the member's push token through the gateway", async () => {
+  const pushGateway = new FakePushGateway();
+  const instance = await startTestServer({ pushGateway });
+  const { member } = await starSession(12);
+  await member.api.put('/me/device').send({ pushToken: 'phone' });
+  clock.advanceBy(2 * MINUTE_MS);
+
+  await sendDueReminders(instance.context);
+
+  await expect
+    .poll(() => pushGateway.deliveries)
+    .toMatchObject([{ pushToken: 'phone', notification: { kind: 'reminder' } }]);
 });
 
 it('reminds once however often the job runs', async () => {

@@ -31,7 +31,7 @@ describe('the announcement composer', () => {
 
   it("sends to a session's audience with a link", async () => {
     const { api } = await composeAnnouncement();
-    await pressControl('One session', 'radio');
+    await pressControl('Session', 'radio');
     await pressControl(/^Session:/);
     await pressControl(/^Recruitment That Lasts/, 'radio');
     await pressControl(/^Links to:/);

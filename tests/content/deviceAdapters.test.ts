@@ -7,7 +7,7 @@ import { deviceFileStore } from '@/adapters/fileStore';
 import { deviceLocalNotifier } from '@/adapters/localNotifier';
 import { createFileName } from '@/utils/files';
 
-jest.mock('expo-intent-launcher');
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing');
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },

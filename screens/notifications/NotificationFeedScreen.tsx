@@ -22,7 +22,7 @@ const TABS = [
   { value: 'announcements', label: 'Announcements' },
 ];
 
-export function NotificationsScreen({ route }: StackScreenProps<'Notifications'>) {
+export function NotificationFeedScreen({ route }: StackScreenProps<'Notifications'>) {
   const { eventId } = route.params;
   const [tab, setTab] = useState<string>(route.params.tab ?? 'all');
   const nowMs = useCurrentTime();
