@@ -111,8 +111,9 @@ async function seedQrChallenges(context: Context, demo: Demo) {
   for (const [templateIndex, template] of templates.entries()) {
     const pastContext = rewindClock(context, 160 - templateIndex * 25);
     const challenge = await createChallenge(pastContext, eventId, { ...template, kind: 'qr_scan' });
+    // Each code has fewer finders than the one before, which spreads out the leaderboard.
     const userIds = listCheckedInCrowd(demo)
-      .filter((_, index) => index % (2 + templateIndex * 3) === templateIndex)
+      .filter((_, index) => index % 2 === 0 && index < 200 / 3 ** templateIndex)
       .map(({ userId }) => userId);
     if (templateIndex === 0) userIds.push(demo.logins.onSite.id);
     const awards = userIds.map((userId) => ({ userId, challenge }));
