@@ -1,10 +1,13 @@
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { ProfileFormScreen } from '@/screens/account/ProfileFormScreen';
 import { SettingsScreen } from '@/screens/account/SettingsScreen';
+import { ConsoleExportsScreen } from '@/screens/console/ConsoleExportsScreen';
 import { ConsoleHomeScreen } from '@/screens/console/ConsoleHomeScreen';
+import { ConsolePrintScreen } from '@/screens/console/ConsolePrintScreen';
 import { ConsoleSessionsScreen } from '@/screens/console/ConsoleSessionsScreen';
 import { ConsoleSpeakersScreen } from '@/screens/console/ConsoleSpeakersScreen';
 import { EventFormScreen } from '@/screens/console/EventFormScreen';
+import { ScheduleImportScreen } from '@/screens/console/ScheduleImportScreen';
 import { SessionFormScreen } from '@/screens/console/SessionFormScreen';
 import { SpeakerFormScreen } from '@/screens/console/SpeakerFormScreen';
 import { EventListScreen } from '@/screens/events/EventListScreen';
@@ -63,6 +66,9 @@ export const coreStaffScreens = (
     <Stack.Screen name="EventForm" component={EventFormScreen} />
     <Stack.Screen name="ConsoleSessions" component={ConsoleSessionsScreen} />
     <Stack.Screen name="SessionForm" component={SessionFormScreen} />
+    <Stack.Screen name="ScheduleImport" component={ScheduleImportScreen} />
+    <Stack.Screen name="ConsolePrint" component={ConsolePrintScreen} />
+    <Stack.Screen name="ConsoleExports" component={ConsoleExportsScreen} />
     <Stack.Screen name="ConsoleSpeakers" component={ConsoleSpeakersScreen} />
     <Stack.Screen name="SpeakerForm" component={SpeakerFormScreen} />
   </>

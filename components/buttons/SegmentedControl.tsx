@@ -16,7 +16,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: Option<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string>({

@@ -66,3 +66,23 @@ export function pressControl(page: Page, name: string | RegExp, role = 'button')
 export function fillField(page: Page, label: string, text: string) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
 }
+
+/** Presses the button that opens a file picker, and picks a file with this content. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  name: string,
+  content: string | Buffer,
+  mimeType = 'text/csv',
+) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(page, buttonName),
+  ]);
+  await fileChooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+}
+
+/** Presses the dialog's button, which may repeat the label of the button that opened it. */
+export function confirmDialog(page: Page, name: string) {
+  return page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
+}

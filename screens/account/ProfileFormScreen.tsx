@@ -16,6 +16,7 @@ import {
   profileFormSchema,
   type ProfileFormValues,
 } from '@/schemas/profile';
+import { ACCOUNT_DELETION } from '@/services/accountDeletion';
 import { useProfile, useSaveProfile } from '@/services/profile';
 
 function ProfileForm({ profile }: { profile: ApiSchema<'Profile'> }) {
@@ -45,6 +46,7 @@ function ProfileForm({ profile }: { profile: ApiSchema<'Profile'> }) {
       onSubmit={(values) => saveProfile.mutateAsync(convertToProfileInput(values))}
       // After setup the navigator replaces this screen by itself.
       onSubmitted={isSetup ? () => undefined : undefined}
+      deletion={ACCOUNT_DELETION}
     >
       {isSetup && (
         <AppText color="onSurfaceVariant">

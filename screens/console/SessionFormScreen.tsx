@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import type { ApiSchema } from '@/api/types';
+import { DownloadRow } from '@/components/console/DownloadRow';
 import { TimeRangeFields } from '@/components/console/TimeRangeFields';
 import { FormLoader } from '@/components/forms/FormLoader';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -124,6 +125,17 @@ function SessionForm({ event, session }: { event: ApiSchema<'Event'>; session?: 
         placeholder="https://"
         {...URL_INPUT_PROPS}
       />
+      {session && (
+        <DownloadRow
+          format="pdf"
+          path={`/sessions/${session.id}/printouts/sign`}
+          icon="print-outline"
+          tone="secondary"
+          title="Print the door sign"
+          subtitle="Members scan it to check in"
+          fileTitle={`${session.title} door sign`}
+        />
+      )}
     </FormScreen>
   );
 }

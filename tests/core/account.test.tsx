@@ -124,6 +124,29 @@ describe('the profile form', () => {
   });
 });
 
+describe('deleting the account', () => {
+  async function confirmDeletion(fixtures = {}) {
+    const app = await renderScreen('ProfileEdit', { fixtures });
+    await pressControl('Delete my account');
+    await screen.findByText(/stay as “Deleted member”/);
+    await confirmDialog('Delete my account');
+    return app;
+  }
+
+  it('returns to Sign-in', async () => {
+    const { api } = await confirmDeletion();
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(api.getRequests('deleteAccount')).toHaveLength(1);
+  });
+
+  it('stays signed in and says so when the request fails', async () => {
+    await confirmDeletion({ deleteAccount: NETWORK_FAILURE });
+
+    expect(await screen.findByText(/can't reach Conclave/)).toBeOnTheScreen();
+  });
+});
+
 it('revokes the token when the member signs out', async () => {
   const { api } = await renderScreen('Settings');
   await pressControl('Sign out');

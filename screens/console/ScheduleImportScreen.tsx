@@ -1,0 +1,169 @@
+import { useState } from 'react';
+import type { LocalFile } from '@/adapters/filePicker';
+import { getAdapters } from '@/adapters/registry';
+import { getErrorMessage } from '@/api/errorMessages';
+import { isRefusal, RequestError } from '@/api/requestError';
+import { AppButton } from '@/components/buttons/AppButton';
+import { DownloadRow } from '@/components/console/DownloadRow';
+import { ImportPreview } from '@/components/console/ImportPreview';
+import { OptionRow } from '@/components/inputs/OptionRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { StackScreenProps } from '@/navigators/types';
+import { useEvent } from '@/services/events';
+import { useImportPreview, useImportSchedule } from '@/services/scheduleImport';
+import { MEGABYTE } from '@/utils/files';
+import { describeImportResult } from '@/utils/importReport';
+import { formatCount } from '@/utils/text';
+import { showToast } from '@/utils/toast';
+
+const MAX_FILE_MEGABYTES = 10;
+
+/** Android providers report a CSV file under any of these types. */
+const SPREADSHEET_MIME_TYPES = [
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'text/plain',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+
+function describeFileError(error: unknown): string {
+  const rowNumber = error instanceof RequestError ? error.problem?.rowNumber : undefined;
+  return rowNumber ? `Row ${rowNumber}: ${getErrorMessage(error)}` : getErrorMessage(error);
+}
+
+export function ScheduleImportScreen({ navigation, route }: StackScreenProps<'ScheduleImport'>) {
+  const { eventId } = route.params;
+  const isOnline = useIsOnline();
+  const timeZone = useEvent(eventId).data?.timeZone ?? 'UTC';
+  const preview = useImportPreview(eventId);
+  const importSchedule = useImportSchedule(eventId);
+  const [cancelMissing, setCancelMissing] = useState(false);
+
+  function previewFile(file: LocalFile | undefined) {
+    if (!file) return;
+    // Checked here too: a phone reports a refusal in mid-upload as a network error.
+    if ((file.sizeBytes ?? 0) > MAX_FILE_MEGABYTES * MEGABYTE) {
+      showToast('error', `${file.name} is larger than ${MAX_FILE_MEGABYTES} MB.`);
+      return;
+    }
+    setCancelMissing(false);
+    preview.mutate(file);
+  }
+
+  function pickFile() {
+    getAdapters()
+      .filePicker.pickDocument(SPREADSHEET_MIME_TYPES)
+      .then(previewFile, () => showToast('error', "That file couldn't be opened"));
+  }
+
+  if (!preview.isSuccess) {
+    return (
+      <Screen
+        title="Import schedule"
+        footer={
+          <AppButton
+            size="large"
+            label="Choose a file"
+            isPending={preview.isPending}
+            isDisabled={!isOnline}
+            onPress={pickFile}
+          />
+        }
+      >
+        <ScrollContent>
+          {preview.isError && (
+            <Notice
+              tone="error"
+              title={preview.variables.name}
+              message={describeFileError(preview.error)}
+            >
+              {!isRefusal(preview.error) && (
+                <AppButton
+                  size="small"
+                  variant="neutral"
+                  label="Retry upload"
+                  onPress={() => previewFile(preview.variables)}
+                />
+              )}
+            </Notice>
+          )}
+          <EmptyState
+            icon="grid-outline"
+            title="Bring your spreadsheet"
+            message="A CSV or Excel file, your own or from Whova, Guidebook or Sched. You see a preview before anything changes."
+          />
+          <DownloadRow
+            icon="document-outline"
+            tone="secondary"
+            title="Schedule template"
+            subtitle="The columns, with two example rows"
+            path={`/events/${eventId}/schedule-template`}
+            format="csv"
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  const { data: report, variables: file } = preview;
+  const missingCount = report.missingSessions.length;
+  const changeCount = report.changes.length + (cancelMissing ? missingCount : 0);
+
+  function confirmImport() {
+    importSchedule.mutate(
+      { file, cancelMissing },
+      {
+        onSuccess(result) {
+          showToast('success', 'Schedule imported', describeImportResult(result));
+          navigation.goBack();
+        },
+      },
+    );
+  }
+
+  const footer = (
+    <>
+      {missingCount > 0 && (
+        <OptionRow
+          role="checkbox"
+          label={`Cancel ${formatCount(missingCount, 'session')} not in the file`}
+          isSelected={cancelMissing}
+          onPress={() => setCancelMissing(!cancelMissing)}
+        />
+      )}
+      <AppButton
+        size="large"
+        label={
+          changeCount > 0 ? `Import ${formatCount(changeCount, 'change')}` : 'Nothing to import'
+        }
+        isPending={importSchedule.isPending}
+        isDisabled={!isOnline || changeCount === 0}
+        onPress={confirmImport}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Import schedule" footer={footer}>
+      <ImportPreview
+        report={report}
+        timeZone={timeZone}
+        header={
+          <ListRow
+            icon="document-outline"
+            tone="secondary"
+            title={file.name}
+            action={<AppButton size="small" variant="tonal" label="Replace" onPress={pickFile} />}
+          />
+        }
+      />
+    </Screen>
+  );
+}

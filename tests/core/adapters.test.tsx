@@ -1,0 +1,174 @@
+import { createHash } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import NetInfo from '@react-native-community/netinfo';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
+import { NativeDateTimeInput } from '@/adapters/DateTimeInput';
+import { deviceFilePicker } from '@/adapters/filePicker';
+import { deviceNetworkMonitor } from '@/adapters/networkMonitor';
+import { installAdapters } from '@/adapters/registry';
+import { deviceSecureStorage } from '@/adapters/secureStorage';
+import { createOidcSignInGateway } from '@/adapters/signInGateway';
+import { ThemeProvider } from '@/context/ThemeContext';
+import { FIXED_ACCESS_TOKEN } from '@/dev/standIns/fixedSignInGateway';
+import { createInMemoryApi } from '@/dev/standIns/inMemoryApi';
+import { getCredentials, restoreCredentials, saveCredentials } from '@/store/credentials';
+import { parseApiUrl } from '@/utils/apiUrl';
+import { createFakeAdapters } from '../support/fakeAdapters';
+
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  CryptoEncoding: { BASE64: 'base64' },
+  randomUUID: () => require('node:crypto').randomUUID(),
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    require('node:crypto').createHash(algorithm).update(text).digest(encoding),
+}));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock',
+  setItemAsync: jest.fn(),
+}));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: (props) =>
+    require('react').createElement('DateTimePicker', { testID: 'picker', ...props }),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const CALLBACK_URL = 'conclave://auth?code=single-use';
+
+let api;
+let adapters;
+
+beforeEach(() => {
+  api = createInMemoryApi({ exchangeAuthorizationCode: { accessToken: 'issued' } });
+  adapters = { ...createFakeAdapters(), httpAdapter: api.httpAdapter };
+  installAdapters(adapters);
+});
+
+describe('the sign-in gateway', () => {
+  it('sends the verifier of the challenge that it opened the browser with', async () => {
+    const openAuthPage = jest.fn(async () => CALLBACK_URL);
+
+    await createOidcSignInGateway({ openAuthPage }).startSignIn();
+
+    const { codeVerifier } = api.getRequests('exchangeAuthorizationCode')[0].body;
+    const expectedChallenge = createHash('sha256').update(codeVerifier).digest('base64url');
+    expect(openAuthPage.mock.calls[0][0]).toContain(`codeChallenge=${expectedChallenge}`);
+  });
+
+  it('completes in a new process after Android reports the browser as dismissed', async () => {
+    const authBrowser = { openAuthPage: async () => undefined };
+    await createOidcSignInGateway(authBrowser).startSignIn();
+
+    expect(await createOidcSignInGateway(authBrowser).completeSignIn(CALLBACK_URL)).toBe('issued');
+  });
+
+  it('exchanges a code once when the URL arrives twice', async () => {
+    const gateway = createOidcSignInGateway({ openAuthPage: async () => undefined });
+    await gateway.startSignIn();
+
+    await Promise.all([gateway.completeSignIn(CALLBACK_URL), gateway.completeSignIn(CALLBACK_URL)]);
+
+    expect(api.getRequests('exchangeAuthorizationCode')).toHaveLength(1);
+  });
+});
+
+describe('stored credentials', () => {
+  beforeEach(async () => {
+    await restoreCredentials();
+    await saveCredentials(FIXED_ACCESS_TOKEN);
+  });
+
+  it('survive a restart', async () => {
+    await restoreCredentials();
+
+    expect(getCredentials().accessToken).toBe(FIXED_ACCESS_TOKEN);
+  });
+
+  it('are dropped after a reinstall, which the iOS keychain outlives', async () => {
+    await AsyncStorage.clear();
+    await restoreCredentials();
+
+    expect(getCredentials()).toBeNull();
+  });
+
+  it('are kept after a read error', async () => {
+    jest.spyOn(adapters.secureStorage, 'getItem').mockRejectedValueOnce(new Error('locked'));
+    await restoreCredentials().catch(() => undefined);
+    await restoreCredentials();
+
+    expect(getCredentials()).not.toBeNull();
+  });
+});
+
+it('keeps secure items readable while the phone is locked', async () => {
+  await deviceSecureStorage.setItem('key', 'value');
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key', 'value', {
+    keychainAccessible: 'after-first-unlock',
+  });
+});
+
+it.each([
+  [{ isConnected: true, isInternetReachable: null }, true],
+  [{ isConnected: true, isInternetReachable: false }, false],
+  [{ isConnected: false, isInternetReachable: null }, false],
+])('reads the network state %j as online: %s', (state, expectedIsOnline) => {
+  const listener = jest.fn();
+  deviceNetworkMonitor.subscribe('https://api.example.org/health', listener);
+
+  jest.mocked(NetInfo.addEventListener).mock.lastCall[0](state);
+
+  expect(listener).toHaveBeenLastCalledWith(expectedIsOnline);
+});
+
+it('converts a large HEIC pick to a smaller JPEG', async () => {
+  const assets = [{ uri: 'file:///pick.heic', width: 3000, height: 4000, mimeType: 'image/heic' }];
+  const saveAsync = async ({ format }) => ({ uri: `file:///resized.${format}` });
+  const resize = jest.fn(() => ({ renderAsync: async () => ({ saveAsync }) }));
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets });
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue({ resize });
+
+  const file = await deviceFilePicker.pickImage({ isSquare: false, maxEdgePixels: 1000 });
+
+  expect(resize).toHaveBeenCalledWith({ width: 750 });
+  expect(file).toMatchObject({ uri: 'file:///resized.jpeg', mimeType: 'image/jpeg' });
+});
+
+it("returns the picker's wall-clock time unshifted, even in a DST gap", () => {
+  const onChange = jest.fn();
+  render(
+    <NativeDateTimeInput
+      label="Start time"
+      mode="time"
+      value="2027-03-14T01:00"
+      onChange={onChange}
+    />,
+    { wrapper: ThemeProvider },
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Start time: 1:00 AM' }));
+  const pickerProps =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+      : screen.getByTestId('picker').props;
+
+  pickerProps.onValueChange({}, new Date('2027-03-14T02:30:00Z'));
+
+  expect([pickerProps.timeZoneName, onChange.mock.lastCall[0]]).toEqual([
+    'UTC',
+    '2027-03-14T02:30',
+  ]);
+});
+
+it('refuses a production API address that is not https', () => {
+  expect(() => parseApiUrl('http://conclave.example.org')).toThrow('EXPO_PUBLIC_API_URL');
+});
