@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useState } from 'react';
 import { View } from 'react-native';
 import type { ApiSchema } from '@/api/types';
 import { PollList } from '@/components/polls/PollList';
@@ -44,10 +45,11 @@ function TabContent({ activity }: { activity: SessionActivity }) {
 interface ActivityListProps {
   activity: SessionActivity;
   header?: ReactElement;
+  listRef?: Ref<FlashListRef<ApiSchema<'Question'>>>;
 }
 
 /** The selected tab's content as one virtualized list, which scrolls together with `header`. */
-export function ActivityList({ activity, header }: ActivityListProps) {
+export function ActivityList({ activity, header, listRef }: ActivityListProps) {
   const { tw } = useTheme();
   const { session, tab, questionsQuery } = activity;
   const { orderedItems, lockOrder, unlockOrder } = useOrderLock(questionsQuery.data ?? []);
@@ -78,6 +80,7 @@ export function ActivityList({ activity, header }: ActivityListProps) {
       onTouchCancel={unlockOrder}
     >
       <CardList
+        ref={listRef}
         data={tab === 'questions' ? orderedItems : []}
         keyExtractor={({ id }) => id}
         renderItem={renderQuestion}

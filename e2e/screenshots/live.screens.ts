@@ -52,6 +52,21 @@ defineScreenshots([
       await page.context().setOffline(true);
     },
   },
+  {
+    name: 'virtual-room-collapsed',
+    ...virtualRoom,
+    async interact(page) {
+      await page.getByRole('checkbox', { name: /^Upvote/ }).first().waitFor();
+      const tabs = page.getByRole('tablist', { name: 'Take part' });
+      // Hovering waits for the sheet to stop moving. Its handle is just above the tabs.
+      await tabs.hover();
+      const { x, y, width } = await tabs.boundingBox();
+      await page.mouse.move(x + width / 2, y - 12);
+      await page.mouse.down();
+      await page.mouse.move(x + width / 2, page.viewportSize().height - 20, { steps: 10 });
+      await page.mouse.up();
+    },
+  },
   { name: 'virtual-room-polls', ...virtualRoom, interact: openPollsTab },
   { name: 'virtual-room-staff', ...virtualRoom, login: 'theo', interact: openPollsTab },
   {

@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ApiSchema } from '@/api/types';
 import { IconAction } from '@/components/buttons/IconAction';
 import { ActivitySheet, COLLAPSED_SHEET_HEIGHT } from '@/components/live/ActivitySheet';
@@ -16,6 +16,9 @@ import type { StackScreenProps } from '@/navigators/types';
 import { useSession } from '@/services/sessions';
 import { useAttendance, useVirtualRoom } from '@/services/virtualRooms';
 
+/** Below this the sheet needs the space, and the title and attendance go behind it. */
+const MIN_TALL_SCREEN_HEIGHT = 700;
+
 interface RoomProps {
   session: ApiSchema<'Session'>;
   room: ApiSchema<'VirtualRoom'>;
@@ -25,14 +28,25 @@ function Room({ session, room }: RoomProps) {
   const { tw } = useTheme();
   const attendance = useAttendance(session.id, room.attendance);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height / fontScale < MIN_TALL_SCREEN_HEIGHT;
   const [loadCount, setLoadCount] = useState(0);
   const reloadStream = () => setLoadCount(loadCount + 1);
   // Deactivating rejects on Android when the activity is already gone.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
+  const summary = (
+    <View style={tw`gap-1.5 px-5 pb-4 pt-3`}>
+      <AppText variant="subheading" role="heading" numberOfLines={2}>
+        {session.title}
+      </AppText>
+      {attendance && <AttendanceProgress attendance={attendance} />}
+    </View>
+  );
+
   return (
     <Screen
-      title="Virtual room"
+      title={isShortScreen ? session.title : 'Virtual room'}
       actions={
         room.playback.type !== 'external' && (
           <IconAction icon="refresh" label="Reload the stream" size={22} onPress={reloadStream} />
@@ -48,19 +62,13 @@ function Room({ session, room }: RoomProps) {
       >
         <StreamPlayer key={loadCount} playback={room.playback} onReload={reloadStream} />
       </View>
-      {!isKeyboardVisible && (
-        <View style={tw`gap-1.5 px-5 pb-4 pt-3`}>
-          <AppText variant="subheading" role="heading" numberOfLines={2}>
-            {session.title}
-          </AppText>
-          {attendance && <AttendanceProgress attendance={attendance} />}
-        </View>
-      )}
+      {!isShortScreen && !isKeyboardVisible && summary}
       <View style={tw`flex-1 overflow-hidden`}>
-        <ScrollView
-          contentContainerStyle={[tw`px-5 pt-3`, { paddingBottom: COLLAPSED_SHEET_HEIGHT + 20 }]}
-        >
-          <AppText color="onSurfaceVariant">{session.description}</AppText>
+        <ScrollView contentContainerStyle={{ paddingBottom: COLLAPSED_SHEET_HEIGHT + 20 }}>
+          {isShortScreen && summary}
+          <AppText color="onSurfaceVariant" style={tw`px-5 pt-2`}>
+            {session.description}
+          </AppText>
         </ScrollView>
         <ActivitySheet session={session} />
       </View>

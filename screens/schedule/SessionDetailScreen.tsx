@@ -1,3 +1,5 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import type { ApiSchema } from '@/api/types';
 import { ActivityList } from '@/components/live/ActivityList';
@@ -23,7 +25,14 @@ interface SessionDetailProps {
 
 function SessionDetail({ event, session }: SessionDetailProps) {
   const { tw } = useTheme();
-  const activity = useSessionActivity(session);
+  const listRef = useRef<FlashListRef<ApiSchema<'Question'>>>(null);
+  const tabsOffset = useRef(0);
+  // The scroll waits a frame for the polls to be laid out.
+  const activity = useSessionActivity(session, () =>
+    requestAnimationFrame(() =>
+      listRef.current?.scrollToOffset({ offset: tabsOffset.current, animated: true }),
+    ),
+  );
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasComposer = activity.tab === 'questions' && !session.isCancelled;
   const hasJoinButton = session.isVirtual && !session.isCancelled && !isKeyboardVisible;
@@ -41,11 +50,14 @@ function SessionDetail({ event, session }: SessionDetailProps) {
       }
     >
       <ActivityList
+        listRef={listRef}
         activity={activity}
         header={
           <View style={tw`gap-2`}>
             <SessionSummary event={event} session={session} />
-            <ActivityTabs activity={activity} />
+            <View onLayout={({ nativeEvent }) => (tabsOffset.current = nativeEvent.layout.y)}>
+              <ActivityTabs activity={activity} />
+            </View>
           </View>
         }
       />
