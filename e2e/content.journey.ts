@@ -219,3 +219,13 @@ test('a member opens the document that staff uploaded, and again offline', async
     expect(download.suggestedFilename()).toBe('Bylaws.pdf');
   }
 });
+
+test('a link opens its session from a cold start', async ({ openApp }) => {
+  const { staff, event, member } = await createConvention();
+  const session = await createSession(staff, event);
+  const page = await openApp(member);
+
+  await page.goto(`/events/${event.id}/sessions/${session.id}`);
+
+  await expect(page.getByRole('heading', { name: 'Keynote' })).toBeVisible();
+});

@@ -21,7 +21,11 @@ function openSystemSettings(intentAction?: string): void {
 export function NotificationSettings() {
   const queryClient = useQueryClient();
   const permission = useNotificationPermission();
-  const rowProps = { icon: 'notifications-outline', title: 'Reminders and announcements' } as const;
+  const rowProps = {
+    icon: 'notifications-outline',
+    title: 'Alerts',
+    subtitle: 'Reminders and announcements',
+  } as const;
 
   if (permission === 'denied') {
     return (
@@ -43,7 +47,6 @@ export function NotificationSettings() {
     return (
       <ListRow
         {...rowProps}
-        subtitle="Get an alert 10 minutes before each starred session."
         action={
           <AppButton
             size="small"

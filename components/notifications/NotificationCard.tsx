@@ -48,7 +48,7 @@ export function NotificationCard({
   const { label, icon, tone } = KINDS[kind];
   const { title, imageUrl, link } = payload;
   const body = getNotificationBody(payload, timeZone);
-  const metadata = joinMetadata(label, formatTimeAgo(createdAt, useCurrentTime(), timeZone));
+  const timeText = formatTimeAgo(createdAt, useCurrentTime(), timeZone);
   const isAnnouncement = kind === 'announcement';
 
   const content = (
@@ -86,7 +86,7 @@ export function NotificationCard({
             />
           </View>
         )}
-        <AppText variant="metadata">{metadata}</AppText>
+        <AppText variant="metadata">{timeText}</AppText>
       </View>
     </View>
   );
@@ -94,7 +94,7 @@ export function NotificationCard({
   if (!onPress) return <Card>{content}</Card>;
   return (
     <TouchableCard
-      label={joinMetadata(isUnread && 'Unread', title, body, metadata)}
+      label={joinMetadata(isUnread && 'Unread', title, body, label, timeText)}
       onPress={() => onPress()}
     >
       {content}
