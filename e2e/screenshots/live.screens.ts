@@ -1,4 +1,4 @@
-import { fillField, pressControl } from '../support/app';
+import { expect, fillField, pressControl } from '../support/app';
 import { defineScreenshots } from '../support/screenshots';
 
 async function getLiveSessionParams({ list }) {
@@ -58,8 +58,10 @@ defineScreenshots([
     async interact(page) {
       await page.getByRole('checkbox', { name: /^Upvote/ }).first().waitFor();
       const tabs = page.getByRole('tablist', { name: 'Take part' });
-      // Hovering waits for the sheet to stop moving. Its handle is just above the tabs.
+      await expect(page.getByLabel('Ask a question')).toBeInViewport({ ratio: 1 });
+      // Hovering waits for the sheet to stop moving.
       await tabs.hover();
+      // The sheet's handle is just above the tabs.
       const { x, y, width } = await tabs.boundingBox();
       await page.mouse.move(x + width / 2, y - 12);
       await page.mouse.down();
