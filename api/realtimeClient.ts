@@ -1,8 +1,7 @@
 import type { RealtimeSocket } from '@/adapters/socket';
+import { getRetryDelayMs } from './retryDelay';
 import type { SocketMessages } from './types';
 
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 10_000;
 const JOIN_TIMEOUT_MS = 15_000;
 const TRANSIENT_ERROR_CODES = ['service_unavailable', 'internal_error'];
 
@@ -101,12 +100,11 @@ export class RealtimeClient {
   }
 
   // socket.io's own reconnection stops after a middleware error or a server-side disconnect, so it
-  // is turned off and this one covers every case. The jitter spreads a whole hotel's reconnects.
+  // is turned off and this one covers every case.
   private scheduleReconnect(): void {
     this.wasInterrupted = true;
     if (!this.isStarted) return;
-    const delayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** this.retryCount++);
     clearTimeout(this.retryTimer);
-    this.retryTimer = setTimeout(() => this.start(), delayMs * (0.5 + Math.random()));
+    this.retryTimer = setTimeout(() => this.start(), getRetryDelayMs(this.retryCount++));
   }
 }

@@ -1,8 +1,10 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { getErrorMessage } from '@/api/errorMessages';
-import { isRefusal } from '@/api/requestError';
+import { isRefusal, RequestError } from '@/api/requestError';
+import { getRetryDelayMs } from '@/api/retryDelay';
 import { showToast } from '@/utils/toast';
 
+/** After these retries a screen without data shows its error, and `refetchInterval` takes over. */
 const MAX_RETRY_COUNT = 2;
 const STALE_TIME_MS = 30_000;
 
@@ -20,6 +22,8 @@ declare module '@tanstack/react-query' {
 }
 
 export function createQueryClient(): QueryClient {
+  // Drawn once: an observer restarts its timer whenever `refetchInterval` returns another value.
+  const recoveryIntervalMs = getRetryDelayMs(Infinity);
   return new QueryClient({
     defaultOptions: {
       queries: {
@@ -27,6 +31,12 @@ export function createQueryClient(): QueryClient {
         // A query that is garbage-collected also leaves the offline copy.
         gcTime: Infinity,
         retry: (failureCount, error) => !isRefusal(error) && failureCount < MAX_RETRY_COUNT,
+        retryDelay: getRetryDelayMs,
+        // Unlike `error`, `fetchFailureReason` is not cleared when a socket message patches the data.
+        refetchInterval: ({ state: { fetchFailureReason } }) =>
+          fetchFailureReason instanceof RequestError && !isRefusal(fetchFailureReason)
+            ? recoveryIntervalMs
+            : false,
       },
       // The default pauses a mutation offline and sends it later, when nobody expects it.
       mutations: { networkMode: 'always' },
