@@ -28,6 +28,16 @@ describe('directory', () => {
     },
   );
 
+  it('finds an apostrophe by the curly one that iOS types', async () => {
+    const member = await createTestMember(await createTestEvent(), {
+      displayName: "Liam O'Donnell",
+    });
+
+    const { items } = await getEventResource(member, `attendees?search=${encodeURI('o’don')}`);
+
+    expect(items).toMatchObject([{ id: member.id }]);
+  });
+
   it.each(['%', '_', '\\'])('treats %s in a search as text', async (search) => {
     const { items } = await getEventResource(viewer, `attendees?search=${encodeURI(search)}`);
 

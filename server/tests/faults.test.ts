@@ -112,7 +112,7 @@ describe('when PostgreSQL goes away and returns', () => {
       await database.execute(sql`
         select pg_terminate_backend(pid) from pg_stat_activity
         where datname = current_database() and application_name = 'proxied'`);
-      proxy.cut();
+      proxy.cutConnections();
     }
     return { instances, interruptDatabase, restoreDatabase: proxy.restore };
   }

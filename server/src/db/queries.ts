@@ -1,6 +1,7 @@
 import DataLoader from 'dataloader';
-import { and, eq, getTableName, type InferSelectModel, sql } from 'drizzle-orm';
+import { and, eq, getTableName, type InferSelectModel, Placeholder, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { groupBy } from 'es-toolkit';
 import { ApiError } from '../http/errors.ts';
 import type { Database } from './client.ts';
 
@@ -18,8 +19,8 @@ export function getFirstRow<Row>(rows: Row[]): Row {
 }
 
 /** `column = any(ids)`. Unlike `inArray`, it binds one parameter whatever the length of `ids`. */
-export function matchAnyId(column: PgColumn, ids: readonly string[]) {
-  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+export function matchAnyId(column: PgColumn, ids: readonly string[] | Placeholder) {
+  return sql`${column} = any(${ids instanceof Placeholder ? ids : sql.param(ids)}::uuid[])`;
 }
 
 /** Applies `changes`, or throws `stale_version` when `expectedVersion` is set and outdated. */
@@ -94,4 +95,15 @@ export function createBatchLoader<Key, Value>(
     batchScheduleFn: setImmediate,
   });
   return (key) => loader.load(key);
+}
+
+/** A batch loader over a prepared query with the placeholder `ids`. It yields each id's rows. */
+export function createRowLoader<Row>(
+  query: { execute(values: { ids: readonly string[] }): Promise<Row[]> },
+  getId: (row: Row) => string,
+): (id: string) => Promise<Row[]> {
+  return createBatchLoader(async (ids: readonly string[]) => {
+    const rowsById = groupBy(await query.execute({ ids }), getId);
+    return ids.map((id) => rowsById[id] ?? []);
+  });
 }

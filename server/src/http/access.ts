@@ -2,7 +2,7 @@ import { eq, getTableName, type InferSelectModel, sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit';
 import type { Request } from 'express';
 import { type Context, defineInstanceState } from '../context.ts';
-import { createBatchLoader, type EventScopedTable } from '../db/queries.ts';
+import { createRowLoader, type EventScopedTable, matchAnyId } from '../db/queries.ts';
 import { type Event, events, type Registration } from '../db/schema/events.ts';
 import { type Account, authenticateAccessToken } from '../modules/auth/accounts.ts';
 import { ApiError } from './errors.ts';
@@ -37,13 +37,9 @@ function createResourceLoader({ database }: Context, table: ResourceTable) {
       ? selection.from(table).innerJoin(events, eq(events.id, table.eventId))
       : selection.from(events);
   const query = source
-    .where(sql`${table.id} = any(${sql.placeholder('ids')})`)
+    .where(matchAnyId(table.id, sql.placeholder('ids')))
     .prepare(`load_${getTableName(table)}_with_event`);
-  return createBatchLoader(async (ids: readonly string[]) => {
-    const rows = (await query.execute({ ids })) as { resource: { id: string }; event: Event }[];
-    const rowsById = new Map(rows.map((row) => [row.resource.id, row]));
-    return ids.map((id) => rowsById.get(id));
-  });
+  return createRowLoader(query, ({ resource }) => (resource as { id: string }).id);
 }
 
 const getResourceLoaders = defineInstanceState((context) =>
@@ -58,7 +54,7 @@ export async function authorizeResource<Table extends ResourceTable>(
   id: unknown,
 ): Promise<ResourceActor<Table>> {
   const parsedId = idSchema.safeParse(id).data;
-  const row = parsedId && (await getResourceLoaders(context)(table)(parsedId));
+  const [row] = parsedId ? await getResourceLoaders(context)(table)(parsedId) : [];
   if (!row) throw new ApiError('not_found', `No ${getTableName(table)} row has the requested id`);
   const { event } = row;
   const registration = account.registrations.find(({ eventId }) => eventId === event.id) ?? null;

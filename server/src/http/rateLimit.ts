@@ -27,7 +27,7 @@ export function defineRateLimit({ name, maxCount, windowSeconds }: RateLimitOpti
   );
 
   /** Counts one request, and throws `rate_limited` when it exceeds `maxCount`. */
-  async function consume(context: Context, userId: string): Promise<void> {
+  async function countRequest(context: Context, userId: string): Promise<void> {
     try {
       await getLimiter(context).consume(userId);
     } catch (error) {
@@ -39,16 +39,16 @@ export function defineRateLimit({ name, maxCount, windowSeconds }: RateLimitOpti
   }
 
   /** Counts `lookup` only if it finds nothing. It is charged in advance to bound parallel guesses. */
-  async function consumeOnMiss<Match>(
+  async function countFailedLookup<Match>(
     context: Context,
     userId: string,
     lookup: () => Promise<Match | undefined>,
   ): Promise<Match | undefined> {
-    await consume(context, userId);
+    await countRequest(context, userId);
     const match = await lookup();
     if (match !== undefined) await getLimiter(context).reward(userId);
     return match;
   }
 
-  return { consume, consumeOnMiss };
+  return { countRequest, countFailedLookup };
 }

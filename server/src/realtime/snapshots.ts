@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { type Context, defineInstanceState } from '../context.ts';
 
 /** Each socket receives at most two snapshots of one kind a second, however many instances run. */
-export const SNAPSHOT_INTERVAL_MS = 500;
+const SNAPSHOT_INTERVAL_MS = 500;
 const SIGNAL_INTERVAL_MS = 200;
 
 type Flush = (sessionId: string, ids: string[]) => unknown;

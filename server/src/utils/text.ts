@@ -1,8 +1,8 @@
 import { deburr } from 'es-toolkit';
 
-/** Lower-cases `text`, removes its diacritics and collapses its whitespace. */
+/** Ignores case, diacritics, repeated whitespace and the curly apostrophe that iOS types. */
 export function normalizeSearchText(text: string): string {
-  return deburr(text).toLowerCase().replace(/\s+/g, ' ').trim();
+  return deburr(text).toLowerCase().replaceAll('’', "'").replace(/\s+/g, ' ').trim();
 }
 
 export function countCodePoints(text: string): number {

@@ -22,17 +22,17 @@ export async function startDatabaseProxy(databaseUrl: string) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address();
 
-  function cut() {
+  function cutConnections() {
     server.close();
     for (const socket of sockets) socket.destroy();
   }
-  onTestFinished(cut);
+  onTestFinished(cutConnections);
 
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${port}`;
   return {
     databaseUrl: proxyUrl.href,
-    cut,
+    cutConnections,
     restore: () => once(server.listen(port, '127.0.0.1'), 'listening'),
   };
 }

@@ -1,15 +1,22 @@
-import { and, eq } from 'drizzle-orm';
-import type { Context } from '../../context.ts';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { type Context, defineInstanceState } from '../../context.ts';
+import { createRowLoader, matchAnyId } from '../../db/queries.ts';
 import { agendaItems, type Session, sessions } from '../../db/schema/schedule.ts';
 import { isReminderDue, sendDueReminders } from './reminders.ts';
 
-export function listAgendaItems({ database }: Context, userId: string, eventId: string) {
-  return database
-    .select({ sessionId: agendaItems.sessionId, reminderSent: agendaItems.reminderSent })
+const getAgendaLoader = defineInstanceState(({ database }) => {
+  const query = database
+    .select({ ...getTableColumns(agendaItems), eventId: sessions.eventId })
     .from(agendaItems)
     .innerJoin(sessions, eq(sessions.id, agendaItems.sessionId))
-    .where(and(eq(agendaItems.userId, userId), eq(sessions.eventId, eventId)))
-    .orderBy(sessions.startsAt, sessions.id);
+    .where(matchAnyId(agendaItems.userId, sql.placeholder('ids')))
+    .orderBy(sessions.startsAt, sessions.id)
+    .prepare('load_agendas');
+  return createRowLoader(query, ({ userId }) => userId);
+});
+
+export async function listAgendaItems(context: Context, userId: string, eventId: string) {
+  return (await getAgendaLoader(context)(userId)).filter((item) => item.eventId === eventId);
 }
 
 /** Starring a session whose reminder is already due sends that reminder at once. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, isNull } from 'drizzle-orm';
-import { type Context, runTransaction } from '../../context.ts';
+import { and, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { type Context, defineInstanceState, runTransaction } from '../../context.ts';
 import {
   assertBelowListLimit,
   assertRowsInEvent,
@@ -34,16 +34,25 @@ function serializeAnnouncement(announcement: Announcement) {
   return { ...announcement, imageUrl: formatMediaUrl(announcement.imageMediaId) };
 }
 
+const getListQueries = defineInstanceState(({ database }) => {
+  const selectAnnouncements = (isVisible: SQL) =>
+    database
+      .select()
+      .from(announcements)
+      .where(and(eq(announcements.eventId, sql.placeholder('eventId')), isVisible))
+      .orderBy(desc(announcements.sentAt), desc(announcements.id));
+  return {
+    sent: selectAnnouncements(isNull(announcements.retractedAt)).prepare('list_sent_announcements'),
+    received: selectAnnouncements(matchReceivedAnnouncements(sql.placeholder('userId'))).prepare(
+      'list_received_announcements',
+    ),
+  };
+});
+
 /** Newest first. Staff see every audience's announcements, with their recipient counts. */
-export async function listAnnouncements({ database }: Context, actor: EventActor) {
-  const isVisible = isStaff(actor)
-    ? isNull(announcements.retractedAt)
-    : matchReceivedAnnouncements(actor.user.id);
-  const rows = await database
-    .select()
-    .from(announcements)
-    .where(and(eq(announcements.eventId, actor.event.id), isVisible))
-    .orderBy(desc(announcements.sentAt), desc(announcements.id));
+export async function listAnnouncements(context: Context, actor: EventActor) {
+  const query = getListQueries(context)[isStaff(actor) ? 'sent' : 'received'];
+  const rows = await query.execute({ eventId: actor.event.id, userId: actor.user.id });
   return rows.map((row) => ({
     ...serializeAnnouncement(row),
     recipientCount: isStaff(actor) ? row.recipientCount : undefined,

@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { type Context, defineInstanceState } from '../../context.ts';
-import { createBatchLoader } from '../../db/queries.ts';
+import { createRowLoader, matchAnyId } from '../../db/queries.ts';
 import { accessGrants } from '../../db/schema/auth.ts';
 import { type Registration, registrations } from '../../db/schema/events.ts';
 import { type User, users } from '../../db/schema/users.ts';
@@ -24,18 +24,9 @@ const getAccountLoader = defineInstanceState(({ database }) => {
     .from(accessGrants)
     .innerJoin(users, and(eq(users.id, accessGrants.userId), isNull(users.deletedAt)))
     .leftJoin(registrations, eq(registrations.userId, users.id))
-    .where(sql`${accessGrants.id} = any(${sql.placeholder('grantIds')})`)
+    .where(matchAnyId(accessGrants.id, sql.placeholder('ids')))
     .prepare('load_accounts');
-
-  return createBatchLoader(async (grantIds: readonly string[]) => {
-    const accounts = new Map<string, Account>();
-    for (const { grantId, user, registration } of await query.execute({ grantIds })) {
-      const account = accounts.get(grantId) ?? { grantId, user, registrations: [] };
-      if (registration) account.registrations.push(registration);
-      accounts.set(grantId, account);
-    }
-    return grantIds.map((grantId) => accounts.get(grantId));
-  });
+  return createRowLoader(query, ({ grantId }) => grantId);
 });
 
 /** The role and registrations come from the database on every call, never from the token. */
@@ -45,9 +36,14 @@ export async function authenticateAccessToken(
 ): Promise<Account> {
   const grantId =
     typeof accessToken === 'string' && (await verifyAccessToken(context, accessToken));
-  const account = grantId && (await getAccountLoader(context)(grantId));
-  if (!account) {
+  const rows = grantId ? await getAccountLoader(context)(grantId) : [];
+  const [firstRow] = rows;
+  if (!firstRow) {
     throw new ApiError('unauthenticated', 'The access token is missing, expired or revoked');
   }
-  return account;
+  return {
+    grantId: firstRow.grantId,
+    user: firstRow.user,
+    registrations: rows.flatMap(({ registration }) => registration ?? []),
+  };
 }

@@ -81,7 +81,7 @@ export const leaderboardSchema = createListSchema(leaderboardEntrySchema)
   })
   .meta({ id: 'Leaderboard' });
 
-export const challengeCompletionSchema = z
+const challengeCompletionSchema = z
   .object({
     eventId: z.uuid(),
     challengeId: z.uuid(),

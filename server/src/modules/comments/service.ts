@@ -17,7 +17,7 @@ import {
 } from '../posts/service.ts';
 import { memberSummaryColumns } from '../users/service.ts';
 
-export const COMMENT_PAGE_SIZE = 50;
+const COMMENT_PAGE_SIZE = 50;
 
 async function listComments({ database }: Context, condition: SQL | undefined) {
   const rows = await database
@@ -50,7 +50,7 @@ export async function createComment(
   { id: pageId, eventId }: ContentPage,
   input: PostInput,
 ) {
-  await postRateLimit.consume(context, userId);
+  await postRateLimit.countRequest(context, userId);
   const [created] = await context.database
     .insert(comments)
     .values({ ...input, pageId, eventId, userId, createdAt: context.clock.now() })

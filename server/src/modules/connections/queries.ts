@@ -1,16 +1,20 @@
-import { desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import type { Context } from '../../context.ts';
+import { desc, eq, getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { type Context, defineInstanceState } from '../../context.ts';
 import { connections } from '../../db/schema/connections.ts';
 import { users } from '../../db/schema/users.ts';
 import { serializeAttendee } from '../attendees/service.ts';
 import { memberSummaryColumns } from '../users/service.ts';
 import { connectionStateColumns, matchMemberConnections, matchPair } from './visibility.ts';
 
-/** Loads connections as `viewerId` may see them, each with the other member. */
-async function selectConnections(context: Context, viewerId: string, condition: SQL | undefined) {
+/** Selects connections, each with the member who is not the viewer. */
+function selectConnections(
+  { database }: Context,
+  viewerId: string | Placeholder,
+  condition: SQL | undefined,
+) {
   const { requesterId, addresseeId } = connections;
   const otherUserId = sql`case ${requesterId} when ${viewerId} then ${addresseeId} else ${requesterId} end`;
-  const rows = await context.database
+  return database
     .select({
       connection: { ...getTableColumns(connections), ...connectionStateColumns },
       member: memberSummaryColumns,
@@ -19,25 +23,33 @@ async function selectConnections(context: Context, viewerId: string, condition: 
     .innerJoin(users, eq(users.id, otherUserId))
     .where(condition)
     .orderBy(desc(connections.createdAt), connections.id);
-  return rows.map(({ connection, member }) => {
-    const isSilentDecline = connection.status === 'declined' && connection.requesterId === viewerId;
-    return {
-      ...connection,
-      status: isSilentDecline ? ('pending' as const) : connection.status,
-      attendee: serializeAttendee(member, connection, viewerId),
-    };
-  });
 }
 
-export type ConnectionView = Awaited<ReturnType<typeof selectConnections>>[number];
+type ConnectionRow = Awaited<ReturnType<typeof selectConnections>>[number];
+
+/** The connection as `viewerId` may see it. */
+function createConnectionView({ connection, member }: ConnectionRow, viewerId: string) {
+  const isSilentDecline = connection.status === 'declined' && connection.requesterId === viewerId;
+  return {
+    ...connection,
+    status: isSilentDecline ? ('pending' as const) : connection.status,
+    attendee: serializeAttendee(member, connection, viewerId),
+  };
+}
+
+export type ConnectionView = ReturnType<typeof createConnectionView>;
+
+const getListQuery = defineInstanceState((context) => {
+  const viewerId = sql.placeholder('viewerId');
+  const condition = matchMemberConnections(sql.placeholder('eventId'), viewerId);
+  return selectConnections(context, viewerId, condition).prepare('list_connections');
+});
 
 export async function listConnections(context: Context, eventId: string, viewerId: string) {
-  const views = await selectConnections(
-    context,
-    viewerId,
-    matchMemberConnections(eventId, viewerId),
-  );
-  return views.filter(({ attendee }) => attendee.connectionStatus !== 'none');
+  const rows = await getListQuery(context).execute({ eventId, viewerId });
+  return rows
+    .map((row) => createConnectionView(row, viewerId))
+    .filter(({ attendee }) => attendee.connectionStatus !== 'none');
 }
 
 export async function findConnectionView(
@@ -46,5 +58,10 @@ export async function findConnectionView(
   viewerId: string,
   otherUserId: string,
 ): Promise<ConnectionView | undefined> {
-  return (await selectConnections(context, viewerId, matchPair(eventId, viewerId, otherUserId)))[0];
+  const [row] = await selectConnections(
+    context,
+    viewerId,
+    matchPair(eventId, viewerId, otherUserId),
+  );
+  return row && createConnectionView(row, viewerId);
 }

@@ -10,7 +10,7 @@ import {
   broadcastConnectionRemoval,
   deleteRequestNotifications,
   notifyOtherMember,
-} from './announcements.ts';
+} from './broadcasts.ts';
 import { type ConnectionView, findConnectionView } from './queries.ts';
 import { matchMemberConnections, matchPair } from './visibility.ts';
 
@@ -123,7 +123,7 @@ export async function requestConnection(context: Context, request: ConnectionReq
   if (request.requesterId === request.addresseeId) {
     throw new ApiError('self_connection', 'addresseeId must differ from the caller');
   }
-  await requestLimit.consume(context, request.requesterId);
+  await requestLimit.countRequest(context, request.requesterId);
   return runTransaction(context, async (context) => {
     const isChanged = await applyRequest(context, request);
     return {

@@ -2,10 +2,14 @@ import { documents } from '../../db/schema/documents.ts';
 import { allowStaffOn, eventMemberAccess, eventStaffAccess } from '../../http/access.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { createListSchema } from '../../http/fields.ts';
+import { defineSharedList } from '../../http/sharedBody.ts';
 import { documentChangesSchema, documentInputSchema, documentSchema } from './schemas.ts';
 import { createDocument, deleteDocument, listDocuments, updateDocument } from './service.ts';
 
 const documentStaffAccess = allowStaffOn(documents, 'documentId');
+
+const documentListSchema = createListSchema(documentSchema);
+const sendDocumentList = defineSharedList(documentListSchema, listDocuments);
 
 export const documentRoutes = [
   defineRoute({
@@ -14,8 +18,8 @@ export const documentRoutes = [
     operationId: 'listDocuments',
     summary: 'Every document, by title',
     access: eventMemberAccess,
-    response: createListSchema(documentSchema),
-    handler: async (context, { event }) => ({ items: await listDocuments(context, event.id) }),
+    response: documentListSchema,
+    handler: (context, { event }) => sendDocumentList(context, event.id),
   }),
 
   defineRoute({

@@ -1,7 +1,8 @@
-import { and, eq, ne } from 'drizzle-orm';
-import { type Context, runTransaction } from '../../context.ts';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
+import { type Context, defineInstanceState, runTransaction } from '../../context.ts';
 import { getErrorCode, UNIQUE_VIOLATION } from '../../db/errors.ts';
-import { getFirstRow, matchAnyId, updateVersionedRow } from '../../db/queries.ts';
+import { createRowLoader, getFirstRow, matchAnyId, updateVersionedRow } from '../../db/queries.ts';
 import { type Event, events, registrations } from '../../db/schema/events.ts';
 import { type EventActor, isStaff } from '../../http/access.ts';
 import { assertEndAfterStart } from '../../http/fields.ts';
@@ -9,6 +10,7 @@ import { broadcastMessage, disconnectSockets } from '../../realtime/messages.ts'
 import { rooms } from '../../realtime/rooms.ts';
 import { generateEventCode, generateScanCode } from '../../utils/codes.ts';
 import type { Account } from '../auth/accounts.ts';
+import { updateChallengeProgress } from '../challenges/progress.ts';
 import { resolveMediaId } from '../media/attachments.ts';
 import { formatMediaUrl } from '../media/schemas.ts';
 import { getAttendanceModeChanges, getForcedAttendanceMode } from '../registrations/service.ts';
@@ -28,14 +30,24 @@ export function serializeEvent(event: Event, account: Account) {
   };
 }
 
+const getEventLoader = defineInstanceState(({ database }) =>
+  createRowLoader(
+    database
+      .select()
+      .from(events)
+      .where(matchAnyId(events.id, sql.placeholder('ids')))
+      .prepare('load_events'),
+    ({ id }) => id,
+  ),
+);
+
 /** Staff see every event; an attendee sees those he has joined. */
-export function listEvents({ database }: Context, account: Account): Promise<Event[]> {
-  const joinedEventIds = account.registrations.map(({ eventId }) => eventId);
-  return database
-    .select()
-    .from(events)
-    .where(isStaff(account) ? undefined : matchAnyId(events.id, joinedEventIds))
-    .orderBy(events.startsAt, events.id);
+export async function listEvents(context: Context, account: Account): Promise<Event[]> {
+  const loadEvent = getEventLoader(context);
+  const rows = isStaff(account)
+    ? await context.database.select().from(events)
+    : (await Promise.all(account.registrations.map(({ eventId }) => loadEvent(eventId)))).flat();
+  return sortBy(rows, ['startsAt', 'id']);
 }
 
 /** Event codes are short enough to collide, so `write` is repeated with a new code when they do. */
@@ -81,7 +93,10 @@ async function enforceAttendanceMode(context: Context, event: Event): Promise<vo
     .set(getAttendanceModeChanges(forcedMode))
     .where(and(eq(registrations.eventId, event.id), ne(registrations.attendanceMode, forcedMode)))
     .returning({ id: registrations.id });
-  if (changedRows.length > 0) disconnectSockets(context, rooms.event(event.id));
+  if (changedRows.length === 0) return;
+  // Members who are now in person may have completed challenges that did not count for them.
+  await updateChallengeProgress(context, { eventId: event.id });
+  disconnectSockets(context, rooms.event(event.id));
 }
 
 export function updateEvent(

@@ -1,13 +1,13 @@
 import { events } from '../../db/schema/events.ts';
-import { assertStaff, authorizeResource, userAccess } from '../../http/access.ts';
+import { assertStaff, authorizeResource, isStaff, userAccess } from '../../http/access.ts';
 import { defineRoute, RawResponse } from '../../http/defineRoute.ts';
 import { defineRateLimit } from '../../http/rateLimit.ts';
 import { MAX_DOCUMENT_BYTES } from './documents.ts';
 import { formatMediaUrl, mediaQuerySchema, uploadFieldsSchema, uploadSchema } from './schemas.ts';
 import { getReadableMedia, getThumbnailKey, storeUpload } from './service.ts';
 
-const profilePhotoLimit = defineRateLimit({
-  name: 'photo_upload',
+const attendeeUploadLimit = defineRateLimit({
+  name: 'attendee_upload',
   maxCount: 20,
   windowSeconds: 3600,
 });
@@ -17,25 +17,31 @@ const staffUploadLimit = defineRateLimit({
   windowSeconds: 3600,
 });
 
+/** Counts the upload as part of authorization, so that a refused one is never buffered. */
+const uploadAccess: typeof userAccess = {
+  level: userAccess.level,
+  async authorize(context, request) {
+    const account = await userAccess.authorize(context, request);
+    const limit = isStaff(account) ? staffUploadLimit : attendeeUploadLimit;
+    await limit.countRequest(context, account.user.id);
+    return account;
+  },
+};
+
 export const mediaRoutes = [
   defineRoute({
     method: 'post',
     path: '/media',
     operationId: 'uploadMedia',
     summary: 'Upload a file; every purpose but `profile_photo` needs the staff role',
-    access: userAccess,
+    access: uploadAccess,
     maxFileBytes: MAX_DOCUMENT_BYTES,
     body: uploadFieldsSchema,
     status: 201,
     response: uploadSchema,
     async handler(context, { body, file, ...account }) {
-      const isProfilePhoto = body.purpose === 'profile_photo';
-      if (!isProfilePhoto) assertStaff(account);
+      if (body.purpose !== 'profile_photo') assertStaff(account);
       if (body.eventId) await authorizeResource(context, account, events, body.eventId);
-      await (isProfilePhoto ? profilePhotoLimit : staffUploadLimit).consume(
-        context,
-        account.user.id,
-      );
       const upload = await storeUpload(context, file.buffer, {
         ...body,
         uploaderId: account.user.id,

@@ -22,7 +22,7 @@ import {
 } from '../posts/service.ts';
 import { memberSummaryColumns } from '../users/service.ts';
 
-export const QUEUE_PAGE_SIZE = 50;
+const QUEUE_PAGE_SIZE = 50;
 
 interface QueueQuery {
   filter: 'reported' | 'recent';

@@ -25,7 +25,7 @@ export async function createReport(
     'eventId' | 'reporterId' | 'reason' | 'questionId' | 'commentId'
   >,
 ): Promise<void> {
-  await reportRateLimit.consume(context, report.reporterId);
+  await reportRateLimit.countRequest(context, report.reporterId);
   await context.database
     .insert(reports)
     .values({ ...report, createdAt: context.clock.now() })

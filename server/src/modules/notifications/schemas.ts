@@ -26,7 +26,7 @@ const notificationPayloadSchema = z.object({
 
 export type NotificationPayload = z.infer<typeof notificationPayloadSchema>;
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     id: z.uuid(),
     eventId: z.uuid(),

@@ -1,11 +1,28 @@
 import { contentPages } from '../../db/schema/pages.ts';
-import { allowStaffOn, eventMemberAccess, eventStaffAccess } from '../../http/access.ts';
+import {
+  allowStaffOn,
+  canViewInPersonContent,
+  eventMemberAccess,
+  eventStaffAccess,
+} from '../../http/access.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { createListSchema } from '../../http/fields.ts';
+import { defineSharedList } from '../../http/sharedBody.ts';
 import { pageChangesSchema, pageInputSchema, pageOrderSchema, pageSchema } from './schemas.ts';
-import { createPage, deletePage, listPages, reorderPages, updatePage } from './service.ts';
+import {
+  createPage,
+  deletePage,
+  listPages,
+  listRemotePages,
+  reorderPages,
+  updatePage,
+} from './service.ts';
 
 const pageStaffAccess = allowStaffOn(contentPages, 'pageId');
+
+const pageListSchema = createListSchema(pageSchema);
+const sendAllPages = defineSharedList(pageListSchema, listPages);
+const sendRemotePages = defineSharedList(pageListSchema, listRemotePages);
 
 export const pageRoutes = [
   defineRoute({
@@ -14,8 +31,9 @@ export const pageRoutes = [
     operationId: 'listPages',
     summary: 'The pages that the caller may read, in order',
     access: eventMemberAccess,
-    response: createListSchema(pageSchema),
-    handler: async (context, actor) => ({ items: await listPages(context, actor) }),
+    response: pageListSchema,
+    handler: (context, actor) =>
+      (canViewInPersonContent(actor) ? sendAllPages : sendRemotePages)(context, actor.event.id),
   }),
 
   defineRoute({

@@ -9,7 +9,7 @@ import {
 } from '../../db/queries.ts';
 import { type ContentPage, contentPages } from '../../db/schema/pages.ts';
 import { comments } from '../../db/schema/posts.ts';
-import { canViewInPersonContent, type EventActor } from '../../http/access.ts';
+import { type EventActor } from '../../http/access.ts';
 import { createValidationError } from '../../http/errors.ts';
 import { broadcastMessage } from '../../realtime/messages.ts';
 import { rooms } from '../../realtime/rooms.ts';
@@ -69,11 +69,15 @@ function getForcedFields(kind: ContentPage['kind']) {
   };
 }
 
-export function listPages(context: Context, actor: EventActor) {
-  const isReadable = canViewInPersonContent(actor)
-    ? undefined
-    : eq(contentPages.inPersonOnly, false);
-  return selectPages(context, and(eq(contentPages.eventId, actor.event.id), isReadable));
+export function listPages(context: Context, eventId: string) {
+  return selectPages(context, eq(contentPages.eventId, eventId));
+}
+
+export function listRemotePages(context: Context, eventId: string) {
+  return selectPages(
+    context,
+    and(eq(contentPages.eventId, eventId), eq(contentPages.inPersonOnly, false)),
+  );
 }
 
 export async function createPage(

@@ -18,7 +18,7 @@ export function serializePost<Row extends { author: Author | null }>({ author, .
   return { ...post, author: author && serializeUser(author) };
 }
 
-export function matchHiddenPosts(table: PostTable): SQL {
+function matchHiddenPosts(table: PostTable): SQL {
   return 'hidden' in table ? eq(table.hidden, true) : eq(table.status, 'hidden');
 }
 

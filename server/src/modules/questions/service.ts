@@ -34,7 +34,7 @@ export async function createQuestion(
   { id: sessionId, eventId }: Session,
   input: PostInput,
 ) {
-  await postRateLimit.consume(context, userId);
+  await postRateLimit.countRequest(context, userId);
   return runTransaction(context, async (context) => {
     const { database, clock } = context;
     const isInSession = eq(questions.sessionId, sessionId);

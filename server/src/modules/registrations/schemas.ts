@@ -38,7 +38,7 @@ export const eventMemberSchema = z
   })
   .meta({ id: 'EventMember' });
 
-export const MEMBER_FILTERS = ['checked_in', 'not_checked_in', 'remote'] as const;
+const MEMBER_FILTERS = ['checked_in', 'not_checked_in', 'remote'] as const;
 
 export const memberQuerySchema = memberSearchSchema.extend({
   filter: z.enum(MEMBER_FILTERS).optional(),

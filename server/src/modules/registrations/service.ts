@@ -43,7 +43,7 @@ export function broadcastRegistration(context: Context, registration: Registrati
 }
 
 async function findEventByCode(context: Context, userId: string, code: string): Promise<Event> {
-  const event = await failedCodeLimit.consumeOnMiss(context, userId, async () => {
+  const event = await failedCodeLimit.countFailedLookup(context, userId, async () => {
     const isMatch = eq(events.code, normalizeTypedCode(code));
     return (await context.database.select().from(events).where(isMatch))[0];
   });

@@ -68,7 +68,7 @@ async function checkInToEvent(context: Context, registrationId: string): Promise
 
 async function scanAsAttendee(context: Context, scanner: Registration, code: string) {
   const target = requireTargetInEvent(
-    await failedScanLimit.consumeOnMiss(context, scanner.userId, () =>
+    await failedScanLimit.countFailedLookup(context, scanner.userId, () =>
       findScanTarget(context, code),
     ),
     scanner.eventId,
@@ -88,7 +88,7 @@ async function scanAsStaff(context: Context, staffId: string, input: ScanInput) 
   const { eventId, code, sessionId } = input;
   const match = await findScanTarget(context, code);
   // Charged only after a miss, so that failed scans never close the desk to valid badges.
-  if (!match) await failedScanLimit.consume(context, staffId);
+  if (!match) await failedScanLimit.countRequest(context, staffId);
   const target = requireTargetInEvent(match, eventId);
   if (target.type !== 'badge') {
     throw new ApiError('badge_code_required', `Expected a badge code, not a ${target.type} code`);

@@ -2,10 +2,14 @@ import { sponsors } from '../../db/schema/sponsors.ts';
 import { allowStaffOn, eventMemberAccess, eventStaffAccess } from '../../http/access.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { createListSchema } from '../../http/fields.ts';
+import { defineSharedList } from '../../http/sharedBody.ts';
 import { sponsorChangesSchema, sponsorInputSchema, sponsorSchema } from './schemas.ts';
 import { createSponsor, deleteSponsor, listSponsors, updateSponsor } from './service.ts';
 
 const sponsorStaffAccess = allowStaffOn(sponsors, 'sponsorId');
+
+const sponsorListSchema = createListSchema(sponsorSchema);
+const sendSponsorList = defineSharedList(sponsorListSchema, listSponsors);
 
 export const sponsorRoutes = [
   defineRoute({
@@ -14,8 +18,8 @@ export const sponsorRoutes = [
     operationId: 'listSponsors',
     summary: 'Every sponsor, by tier and name',
     access: eventMemberAccess,
-    response: createListSchema(sponsorSchema),
-    handler: async (context, { event }) => ({ items: await listSponsors(context, event.id) }),
+    response: sponsorListSchema,
+    handler: (context, { event }) => sendSponsorList(context, event.id),
   }),
 
   defineRoute({

@@ -4,7 +4,7 @@ import { defineRoute } from '../../http/defineRoute.ts';
 import { createListSchema } from '../../http/fields.ts';
 import { deleteAccount } from './deletion.ts';
 import { profileInputSchema, profileSchema } from './schemas.ts';
-import { getUser, listChapters, serializeUser, updateProfile } from './service.ts';
+import { getProfile, listChapters, serializeUser, updateProfile } from './service.ts';
 
 export const userRoutes = [
   defineRoute({
@@ -14,7 +14,7 @@ export const userRoutes = [
     summary: "The caller's profile",
     access: userAccess,
     response: profileSchema,
-    handler: async (context, { user }) => serializeUser(await getUser(context, user.id)),
+    handler: (context, { user }) => getProfile(context, user.id),
   }),
 
   defineRoute({

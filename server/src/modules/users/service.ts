@@ -1,7 +1,7 @@
-import { and, count, desc, eq, isNull, ne } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { Identity } from '../../adapters/identityProvider.ts';
-import type { Context } from '../../context.ts';
-import { getFirstRow } from '../../db/queries.ts';
+import { type Context, defineInstanceState } from '../../context.ts';
+import { createRowLoader, getFirstRow, matchAnyId } from '../../db/queries.ts';
 import { type User, users } from '../../db/schema/users.ts';
 import { normalizeSearchText } from '../../utils/text.ts';
 import { resolveMediaId } from '../media/attachments.ts';
@@ -29,6 +29,22 @@ export function createUserSearchText(user: Pick<User, 'displayName' | 'chapter' 
 
 export async function getUser({ database }: Context, userId: string): Promise<User> {
   return getFirstRow(await database.select().from(users).where(eq(users.id, userId)));
+}
+
+const getUserLoader = defineInstanceState(({ database }) =>
+  createRowLoader(
+    database
+      .select()
+      .from(users)
+      .where(matchAnyId(users.id, sql.placeholder('ids')))
+      .prepare('load_users'),
+    ({ id }) => id,
+  ),
+);
+
+/** Batched with concurrent calls, and therefore outside any transaction. */
+export async function getProfile(context: Context, userId: string) {
+  return serializeUser(getFirstRow(await getUserLoader(context)(userId)));
 }
 
 export async function upsertUserFromIdentity(
