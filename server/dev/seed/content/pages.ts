@@ -1,7 +1,7 @@
 import type { Context } from '../../../src/context.ts';
+import type { Event } from '../../../src/db/schema/events.ts';
 import { type ContentPage, contentPages } from '../../../src/db/schema/pages.ts';
 import { storeArtwork } from '../artwork.ts';
-import type { Demo } from '../events.ts';
 import { getLocalDate } from '../timeShift.ts';
 import { CONFERENCE_LEVEL_SVG, LOBBY_LEVEL_SVG } from './floorPlans.ts';
 
@@ -97,10 +97,7 @@ const GUIDES = [
   ],
 ] as const;
 
-export async function seedPages(
-  context: Context,
-  { convention, academy }: Demo,
-): Promise<ContentPage[]> {
+export async function seedPages(context: Context, convention: Event): Promise<ContentPage[]> {
   const storeMap = (svg: string) => storeArtwork(context, 'page_image', svg);
   const pages: Omit<typeof contentPages.$inferInsert, 'eventId'>[] = [
     {
@@ -137,12 +134,6 @@ export async function seedPages(
       body,
     })),
   ];
-  await context.database.insert(contentPages).values({
-    eventId: academy.id,
-    kind: 'page',
-    title: 'Before you join',
-    body: "Have your chapter's **budget** and **calendar** at hand. We will work on both.",
-  });
   return context.database
     .insert(contentPages)
     .values(
@@ -154,4 +145,13 @@ export async function seedPages(
       })),
     )
     .returning();
+}
+
+export async function seedAcademyPage(context: Context, academy: Event): Promise<void> {
+  await context.database.insert(contentPages).values({
+    eventId: academy.id,
+    kind: 'page',
+    title: 'Before you join',
+    body: "Have your chapter's **budget** and **calendar** at hand. We will work on both.",
+  });
 }
