@@ -49,6 +49,8 @@ describe('a file gives the same session when it has', () => {
     ['commas', CLEAN_CSV],
     ['semicolons', joinRows(CLEAN_ROWS, ';')],
     ['tabs', joinRows(CLEAN_ROWS, '\t')],
+    ['a title that starts like an image', `GIFT DRIVE WEEKEND,,,,,\n${CLEAN_CSV}`],
+    ['mixed line ends', `${CLEAN_CSV}\n,,,,,\r\n`],
     ['a byte-order mark', `\ufeff${CLEAN_CSV}`],
     ['Windows-1252 text', iconv.encode(CLEAN_CSV, 'windows-1252')],
     ['UTF-16 text', iconv.encode(joinRows(CLEAN_ROWS, '\t'), 'utf-16')],

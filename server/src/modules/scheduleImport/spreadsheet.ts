@@ -20,6 +20,12 @@ const IMPOSSIBLE_ROW_PATTERN = /\br=["'][A-Z]*\d{8}/;
 const FILLED_CELL_PATTERN =
   /<(?:\w+:)?c\s[^<>]{0,200}?\br=["']([A-Z]+)(\d+)["'][^<>]{0,200}(?<!\/)>/g;
 
+/**
+ * `cfb` is an XLS or a password-protected XLSX. Other detected types are read as CSV, because a text
+ * file can start like one of them: "GIFT DRIVE" like a GIF, a UTF-16 mark like MPEG audio.
+ */
+const UNREADABLE_EXTENSIONS = ['cfb', 'ods', 'numbers', 'pdf', 'docx'];
+
 /** XLSX has typed cells. A date or time cell is a Date whose UTC fields are the wall-clock value. */
 export type Cell = string | number | boolean | Date | null;
 
@@ -90,27 +96,23 @@ async function assertWorkbookWithinLimits(content: Buffer): Promise<void> {
 }
 
 async function readXlsx(content: Buffer): Promise<Sheet[]> {
-  try {
-    await assertWorkbookWithinLimits(content);
-    const sheets = await readExcelFile(content);
-    return sheets.map(({ sheet, data }) => ({
-      name: sheets.length > 1 ? sheet : undefined,
-      rows: data as Cell[][],
-    }));
-  } catch (error) {
-    if (error instanceof ApiError) throw error;
-    throw new ApiError(
-      'schedule_unreadable',
-      `file is not a valid XLSX: ${(error as Error).message}`,
-    );
-  }
+  await assertWorkbookWithinLimits(content);
+  const sheets = await readExcelFile(content);
+  return sheets.map(({ sheet, data }) => ({
+    name: sheets.length > 1 ? sheet : undefined,
+    rows: data as Cell[][],
+  }));
 }
 
 /** Reads a CSV or XLSX file, whatever its name says. */
 export async function readSpreadsheet(content: Buffer): Promise<Sheet[]> {
-  const extension = (await fileTypeFromBuffer(content))?.ext;
-  if (extension === 'xlsx' || extension === 'zip') return readXlsx(content);
-  // A UTF-16 byte-order mark is also the start of an MPEG-1 audio frame.
-  if (extension === undefined || extension === 'mp1') return [readCsv(content)];
-  throw new ApiError('schedule_unreadable', `file type ${extension} is not CSV or XLSX`);
+  try {
+    const extension = (await fileTypeFromBuffer(content))?.ext ?? '';
+    if (UNREADABLE_EXTENSIONS.includes(extension)) throw new Error(`its type is ${extension}`);
+    return ['xlsx', 'zip'].includes(extension) ? await readXlsx(content) : [readCsv(content)];
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    const detail = `file is not a readable CSV or XLSX: ${(error as Error).message}`;
+    throw new ApiError('schedule_unreadable', detail);
+  }
 }
