@@ -8,13 +8,11 @@ import { Notice } from '@/components/ui/Notice';
 import { AUDIENCE_LABELS, PAGE_KINDS } from '@/constants/content';
 import { type AnnouncementFormValues, getAnnouncementLink } from '@/schemas/announcement';
 import { useRecipientCount } from '@/services/announcements';
-import { useEvent } from '@/services/events';
 import { usePages } from '@/services/pages';
-import { useSessions } from '@/services/sessions';
 import { useSponsors } from '@/services/sponsors';
 import { useCurrentTime } from '@/store/deviceTime';
 import { formatCount, joinMetadata } from '@/utils/text';
-import { formatDate, formatTime } from '@/utils/time';
+import { SessionPickerField } from './SessionPickerField';
 
 const LINK_TYPE_OPTIONS = Object.entries({
   none: 'Nothing',
@@ -31,29 +29,19 @@ interface AnnouncementFieldsProps {
   eventId: string;
 }
 
-function useSessionOptions(eventId: string) {
-  const timeZone = useEvent(eventId).data?.timeZone ?? 'UTC';
-  return (useSessions(eventId).data ?? []).map(({ id, title, startsAt }) => ({
-    value: id,
-    label: title,
-    description: joinMetadata(formatDate(startsAt, timeZone), formatTime(startsAt, timeZone)),
-  }));
-}
-
 export function AudienceFields({ control, eventId }: AnnouncementFieldsProps) {
   const [targetType, targetId] = useWatch({ control, name: ['targetType', 'targetId'] });
-  const sessionOptions = useSessionOptions(eventId);
   const { data: recipientCount, isLoading } = useRecipientCount(eventId, targetType, targetId);
   return (
     <>
       <ChoiceField control={control} name="targetType" label="Audience" labels={AUDIENCE_LABELS} />
       {targetType === 'session' && (
-        <PickerField
+        <SessionPickerField
           control={control}
           name="targetId"
           label="Session"
           hint="Members who starred or attended it."
-          options={sessionOptions}
+          eventId={eventId}
         />
       )}
       {(isLoading || recipientCount !== undefined) && (
@@ -72,7 +60,6 @@ export function AudienceFields({ control, eventId }: AnnouncementFieldsProps) {
 
 export function LinkFields({ control, eventId }: AnnouncementFieldsProps) {
   const linkType = useWatch({ control, name: 'linkType' });
-  const sessionOptions = useSessionOptions(eventId);
   const sponsorOptions = (useSponsors(eventId).data ?? []).map(({ id, name }) => ({
     value: id,
     label: name,
@@ -86,11 +73,11 @@ export function LinkFields({ control, eventId }: AnnouncementFieldsProps) {
     <>
       <PickerField control={control} name="linkType" label="Links to" options={LINK_TYPE_OPTIONS} />
       {linkType === 'session' && (
-        <PickerField
+        <SessionPickerField
           control={control}
           name="linkTargets.session"
           label="Linked session"
-          options={sessionOptions}
+          eventId={eventId}
         />
       )}
       {linkType === 'page' && (

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
+import type { ApiSchema } from '@/api/types';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useMenuBadges } from './useMenuBadges';
 
 const MENU_SECTIONS = [
   {
@@ -80,12 +82,12 @@ type MenuScreen = (typeof MENU_SECTIONS)[number]['rows'][number]['screen'];
 
 interface ConsoleMenuProps {
   eventId: string;
-  /** A count or a tag to show on a screen's row. */
-  trailingByScreen?: Partial<Record<MenuScreen, ReactNode>>;
+  overview?: ApiSchema<'EventOverview'>;
 }
 
-export function ConsoleMenu({ eventId, trailingByScreen }: ConsoleMenuProps) {
+export function ConsoleMenu({ eventId, overview }: ConsoleMenuProps) {
   const navigation = useNavigation();
+  const badges: Partial<Record<MenuScreen, ReactNode>> = useMenuBadges(eventId, overview);
   return MENU_SECTIONS.map(({ label, rows }) => (
     <Fragment key={label}>
       <SectionLabel>{label}</SectionLabel>
@@ -93,7 +95,7 @@ export function ConsoleMenu({ eventId, trailingByScreen }: ConsoleMenuProps) {
         <ListRow
           key={screen}
           {...row}
-          trailing={trailingByScreen?.[screen]}
+          trailing={badges[screen]}
           onPress={() => navigation.navigate(screen, { eventId })}
         />
       ))}

@@ -1,20 +1,17 @@
 import { useController, type UseFormReturn } from 'react-hook-form';
 import type { LocalFile } from '@/adapters/filePicker';
-import { getAdapters } from '@/adapters/registry';
-import { getErrorMessage } from '@/api/errorMessages';
-import { isRefusal } from '@/api/requestError';
 import type { ApiSchema } from '@/api/types';
 import { AppButton } from '@/components/buttons/AppButton';
 import { DocumentIcon } from '@/components/content/DocumentRow';
 import { FieldFrame } from '@/components/inputs/FieldFrame';
+import { UploadFailureNotice } from '@/components/inputs/UploadFailureNotice';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { DOCUMENT_TYPES } from '@/constants/content';
 import type { DocumentFormValues } from '@/schemas/content';
 import { useMediaUpload } from '@/services/media';
-import { describeFile, MEGABYTE } from '@/utils/files';
-import { showToast } from '@/utils/toast';
+import { describeFile } from '@/utils/files';
+import { pickDocument } from './pickDocument';
 
 const MAX_DOCUMENT_MEGABYTES = 50;
 
@@ -33,23 +30,13 @@ export function DocumentFileField({ form, eventId }: DocumentFileFieldProps) {
       form.setValue('title', name.replace(/\.\w+$/, ''), { shouldValidate: true });
   }
 
-  function uploadFile(file: LocalFile | undefined) {
-    if (!file) return;
-    // Checked here too: a phone reports a refusal in mid-upload as a network error.
-    if ((file.sizeBytes ?? 0) > MAX_DOCUMENT_MEGABYTES * MEGABYTE) {
-      form.setError('file', {
-        message: `${file.name} is larger than ${MAX_DOCUMENT_MEGABYTES} MB.`,
-      });
-      return;
-    }
-    form.clearErrors('file');
+  function uploadFile(file: LocalFile) {
     upload.mutate(file, { onSuccess: storeUpload });
   }
 
-  function pickFile() {
-    getAdapters()
-      .filePicker.pickDocument(Object.keys(DOCUMENT_TYPES))
-      .then(uploadFile, () => showToast('error', "That file couldn't be opened"));
+  async function pickFile() {
+    const file = await pickDocument(Object.keys(DOCUMENT_TYPES), MAX_DOCUMENT_MEGABYTES);
+    if (file) uploadFile(file);
   }
 
   return (
@@ -74,16 +61,7 @@ export function DocumentFileField({ form, eventId }: DocumentFileFieldProps) {
       />
       {upload.isPending && <ProgressTrack label="Uploading" progress={upload.progress} />}
       {upload.isError && (
-        <Notice tone="error" title="Upload failed" message={getErrorMessage(upload.error)}>
-          {!isRefusal(upload.error) && (
-            <AppButton
-              size="small"
-              variant="neutral"
-              label="Retry upload"
-              onPress={() => uploadFile(upload.variables)}
-            />
-          )}
-        </Notice>
+        <UploadFailureNotice error={upload.error} onRetry={() => uploadFile(upload.variables)} />
       )}
     </FieldFrame>
   );

@@ -39,7 +39,8 @@ function listSectionRows(report: ImportReport, timeZone: string): Record<Section
       tone: change.action === 'create' ? 'primary' : 'secondary',
       title: change.title,
       subtitle: joinMetadata(
-        change.action === 'update' && `New ${change.changedFields.join(', ')}`,
+        change.action === 'update' &&
+          `New ${change.changedFields.map((field) => (field === 'id' ? 'ID' : field)).join(', ')}`,
         describeSession(change),
       ),
       trailing: change.isOutsideEventDates && <Tag label="Check date" tone="tertiary" />,

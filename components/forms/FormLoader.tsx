@@ -10,16 +10,18 @@ interface FormLoaderProps<Data> {
 }
 
 /**
- * Loads the record that a form edits. The form keeps the first data it got, so a refetch, or the
- * record's deletion, cannot replace what is being typed.
+ * Loads the record that a form edits. It waits for a refetch in progress, since saving an outdated
+ * cached version would be refused as a stale edit. The form then keeps that data, so a later
+ * refetch, or the record's deletion, cannot replace what is being typed.
  */
 export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>) {
-  const [initialData, setInitialData] = useState(query.data);
+  const currentData = query.fetchStatus === 'fetching' ? undefined : query.data;
+  const [initialData, setInitialData] = useState(currentData);
   if (initialData) return children(initialData);
-  if (query.data) setInitialData(query.data);
+  if (currentData) setInitialData(currentData);
   return (
     <Screen title={title}>
-      <QueryContent query={query} skeleton={<FormSkeleton />}>
+      <QueryContent query={{ ...query, data: currentData }} skeleton={<FormSkeleton />}>
         {() => null}
       </QueryContent>
     </Screen>

@@ -1,16 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect, useEffectEvent, useState } from 'react';
 import { type FieldValues, type Path, useFormState, type UseFormReturn } from 'react-hook-form';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 import { getErrorMessage } from '@/api/errorMessages';
 import { hasErrorCode, RequestError } from '@/api/requestError';
 import { AppButton } from '@/components/buttons/AppButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
-import { useTheme } from '@/context/ThemeContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsUploading } from '@/services/media';
 import { type Confirmation, requestConfirmation } from '@/store/confirmation';
+import { FormScrollView } from './FormScrollView';
 
 const STALE_EDIT_MESSAGE =
   'Someone else edited this while you had it open. What you typed is still here; saving again replaces their edit.';
@@ -30,25 +30,28 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> extends Om
   submitLabel?: string;
   /** The version of the record being edited. `onSubmit` gets the one that the form opened with. */
   version?: number;
+  /** Asked once the values are valid; declining submits nothing. */
+  getConfirmation?(values: Output): Confirmation;
   onSubmit(values: Output, version: number | undefined): Promise<Result>;
   /** Defaults to going back. */
   onSubmitted?(result: Result): void;
   deletion?: Deletion;
 }
 
-/** Copies the server's field errors to the form. */
+/** Copies the server's field errors to the form. One that names no form field is left to the footer. */
 function applyFieldErrors<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   error: unknown,
 ) {
   const fieldErrors = error instanceof RequestError ? error.problem?.fieldErrors : undefined;
   for (const { path, message } of fieldErrors ?? []) {
-    form.setError(path as Path<Values>, { message: `This ${message}.` });
+    const name = path as Path<Values>;
+    if (form.getValues(name) !== undefined) form.setError(name, { message: `This ${message}.` });
   }
 }
 
 /** Asks before leaving while `hasUnsavedChanges`. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+function useDiscardGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const shouldDiscard = await requestConfirmation({
@@ -67,29 +70,30 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   form,
   submitLabel = 'Save',
   version,
+  getConfirmation,
   onSubmit,
   onSubmitted,
   deletion,
   children,
   ...screenProps
 }: PropsWithChildren<FormScreenProps<Values, Output, Result>>) {
-  const { tw } = useTheme();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isUploading = useIsUploading();
-  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting, submitCount, errors } = useFormState({ control: form.control });
   const [baseVersion, setBaseVersion] = useState(version);
   const [requestError, setRequestError] = useState<unknown>();
   const [isDeleting, setIsDeleting] = useState(false);
   const [completion, setCompletion] = useState<{ leaveScreen(): void }>();
 
   // Leaving waits for the render in which the guard is off.
-  useDiscardGuard(isDirty && !completion);
+  useDiscardGuard((isDirty || isUploading) && !completion);
   const leaveScreen = useEffectEvent(() => completion?.leaveScreen());
   useEffect(() => leaveScreen(), [completion]);
 
   const submitForm = form.handleSubmit(async (values) => {
     Keyboard.dismiss();
+    if (getConfirmation && !(await requestConfirmation(getConfirmation(values)))) return;
     setRequestError(undefined);
     try {
       const result = await onSubmit(values, baseVersion);
@@ -136,10 +140,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
 
   return (
     <Screen {...screenProps} footer={footer}>
-      <ScrollView
-        contentContainerStyle={tw`gap-5 px-5 pb-6 pt-1`}
-        keyboardShouldPersistTaps="handled"
-      >
+      <FormScrollView submitCount={submitCount}>
         {children}
         {deletion && (
           <AppButton
@@ -151,7 +152,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
             onPress={() => confirmDeletion(deletion)}
           />
         )}
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

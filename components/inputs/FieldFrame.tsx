@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useInvalidFieldRef } from '@/components/forms/FormScrollView';
 import { AppText } from '@/components/ui/AppText';
 import { useTheme } from '@/context/ThemeContext';
 
@@ -19,8 +20,9 @@ export function FieldFrame({
   children,
 }: PropsWithChildren<FieldFrameProps>) {
   const { tw } = useTheme();
+  const ref = useInvalidFieldRef(!!errorMessage);
   return (
-    <View style={tw`gap-2`}>
+    <View ref={ref} style={tw`gap-2`}>
       <View style={tw`flex-row items-baseline gap-2`}>
         <AppText variant="label" style={tw`shrink`}>
           {label}

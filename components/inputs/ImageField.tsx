@@ -3,11 +3,9 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
 import type { LocalFile } from '@/adapters/filePicker';
 import { getAdapters } from '@/adapters/registry';
-import { getErrorMessage } from '@/api/errorMessages';
 import type { ApiSchema } from '@/api/types';
 import { AppButton } from '@/components/buttons/AppButton';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { useTheme } from '@/context/ThemeContext';
@@ -15,6 +13,7 @@ import { useMediaUpload } from '@/services/media';
 import { showToast } from '@/utils/toast';
 import { FieldFrame } from './FieldFrame';
 import type { FormFieldProps } from './TextField';
+import { UploadFailureNotice } from './UploadFailureNotice';
 
 const SHAPES = {
   portrait: { isSquare: true, maxEdgePixels: 1024, frameClasses: 'h-24 w-24 rounded-full' },
@@ -107,14 +106,7 @@ export function ImageField<Values extends FieldValues>({
       </View>
       {upload.isPending && <ProgressTrack label="Uploading" progress={upload.progress} />}
       {upload.isError && (
-        <Notice tone="error" title="Upload failed" message={getErrorMessage(upload.error)}>
-          <AppButton
-            size="small"
-            variant="neutral"
-            label="Retry upload"
-            onPress={() => uploadFile(upload.variables)}
-          />
-        </Notice>
+        <UploadFailureNotice error={upload.error} onRetry={() => uploadFile(upload.variables)} />
       )}
     </FieldFrame>
   );

@@ -26,6 +26,8 @@ interface PickerFieldProps<Values extends FieldValues> extends FormFieldProps<
   placeholder?: string;
   /** Shown in the sheet when there are no options. */
   emptyMessage?: string;
+  /** Opens the form that creates an option, over this one, which keeps its values. */
+  addAction?: { label: string; onPress(): void };
 }
 
 /** Picks from a searchable sheet: one value for a string field, several for an array field. */
@@ -35,6 +37,7 @@ export function PickerField<Values extends FieldValues>({
   options,
   placeholder,
   emptyMessage = 'There is nothing to choose from yet.',
+  addAction,
   ...frameProps
 }: PickerFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
@@ -98,6 +101,17 @@ export function PickerField<Values extends FieldValues>({
         ))}
         {matches.length > visibleOptions.length && (
           <AppText variant="metadata">Search to see more.</AppText>
+        )}
+        {addAction && (
+          <AppButton
+            variant="tonal"
+            icon="add"
+            label={addAction.label}
+            onPress={() => {
+              closeSheet();
+              addAction.onPress();
+            }}
+          />
         )}
         {isMultiple && <AppButton label="Done" onPress={closeSheet} />}
       </Sheet>

@@ -26,7 +26,7 @@ import {
   useRetractAnnouncement,
   useSaveAnnouncement,
 } from '@/services/announcements';
-import { requestConfirmation } from '@/store/confirmation';
+import type { Confirmation } from '@/store/confirmation';
 import { formatCount } from '@/utils/text';
 import { showToast } from '@/utils/toast';
 
@@ -48,15 +48,15 @@ function AnnouncementForm({
   const recipientCount = useRecipientCount(eventId, targetType, targetId).data;
   const [idempotencyKeys] = useState(() => new Map<string, string>());
 
-  function confirmSending({ title }: AnnouncementFormValues): Promise<boolean> {
-    return requestConfirmation({
+  function describeSending({ title }: AnnouncementFormValues): Confirmation {
+    return {
       title:
         recipientCount === undefined
           ? 'Send now?'
           : `Send to ${formatCount(recipientCount, 'member')}?`,
       message: `“${title}” goes out at once. You can retract it, but members may already have read it.`,
       confirmLabel: 'Send now',
-    });
+    };
   }
 
   /** A retry of the same text reuses its key and is sent once; an edited text gets a new key. */
@@ -108,15 +108,12 @@ function AnnouncementForm({
     );
   }
 
-  const handleConfirmedSubmit: typeof form.handleSubmit = (onValid) =>
-    form.handleSubmit(async (values) =>
-      (await confirmSending(values)) ? onValid(values) : undefined,
-    );
   return (
     <FormScreen
-      form={{ ...form, handleSubmit: handleConfirmedSubmit }}
+      form={form}
       title="New announcement"
       submitLabel="Send"
+      getConfirmation={describeSending}
       onSubmit={sendAnnouncement}
     >
       <AudienceFields control={control} eventId={eventId} />

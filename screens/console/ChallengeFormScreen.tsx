@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import type { ApiSchema } from '@/api/types';
+import { SessionPickerField } from '@/components/console/SessionPickerField';
 import { FormLoader } from '@/components/forms/FormLoader';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { ChoiceField } from '@/components/inputs/ChoiceField';
-import { PickerField } from '@/components/inputs/PickerField';
 import { SwitchField } from '@/components/inputs/SwitchField';
 import { TextField } from '@/components/inputs/TextField';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,10 +13,7 @@ import { CHALLENGE_KIND_LABELS } from '@/constants/challenges';
 import type { StackScreenProps } from '@/navigators/types';
 import { ANY_SESSION, challengeFormSchema } from '@/schemas/challenges';
 import { useDeleteChallenge, useSaveChallenge, useStaffChallenges } from '@/services/challenges';
-import { useSessions } from '@/services/sessions';
-import { useDeviceTimeZone } from '@/store/deviceTime';
-import { formatCount, joinMetadata } from '@/utils/text';
-import { formatDate, formatTime } from '@/utils/time';
+import { formatCount } from '@/utils/text';
 
 type StaffChallenge = ApiSchema<'StaffChallenge'>;
 
@@ -25,26 +22,6 @@ const KIND_HINTS = {
   meet_brothers: 'Counts accepted connections, including earlier ones.',
   attend_session: 'Counts a scan at the door, or 10 minutes in the virtual room.',
 };
-
-function useSessionOptions(eventId: string, selectedId: string | null | undefined) {
-  const timeZone = useDeviceTimeZone();
-  const sessions = (useSessions(eventId).data ?? []).filter(
-    ({ id, isCancelled }) => !isCancelled || id === selectedId,
-  );
-  return [
-    { value: ANY_SESSION, label: 'Any sessions' },
-    ...sessions.map(({ id, title, startsAt, isVirtual, isCancelled }) => ({
-      value: id,
-      label: title,
-      description: joinMetadata(
-        formatDate(startsAt, timeZone),
-        formatTime(startsAt, timeZone),
-        isVirtual && 'Streamed',
-        isCancelled && 'Cancelled',
-      ),
-    })),
-  ];
-}
 
 function getDefaultValues(challenge?: StaffChallenge) {
   return {
@@ -63,7 +40,6 @@ function ChallengeForm({ eventId, challenge }: { eventId: string; challenge?: St
   const navigation = useNavigation();
   const saveChallenge = useSaveChallenge(eventId, challenge?.id);
   const deleteChallenge = useDeleteChallenge(eventId);
-  const sessionOptions = useSessionOptions(eventId, challenge?.sessionId);
   const form = useForm({
     resolver: zodResolver(challengeFormSchema),
     defaultValues: getDefaultValues(challenge),
@@ -128,7 +104,13 @@ function ChallengeForm({ eventId, challenge }: { eventId: string; challenge?: St
         }
       />
       {kind === 'attend_session' && (
-        <PickerField control={control} name="sessionId" label="Session" options={sessionOptions} />
+        <SessionPickerField
+          control={control}
+          name="sessionId"
+          label="Session"
+          eventId={eventId}
+          defaultOption={{ value: ANY_SESSION, label: 'Any sessions' }}
+        />
       )}
       {kind === 'attend_session' && sessionId === ANY_SESSION && (
         <TextField

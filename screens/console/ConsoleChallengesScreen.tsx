@@ -34,7 +34,7 @@ export function ConsoleChallengesScreen({
       key={attendanceMode}
       tone="tertiary"
       icon="warning-outline"
-      message={`${AUDIENCE_NAMES[attendanceMode]} can earn only ${formatNumber(maxPoints)} of the ${threshold} points that enter the drawing. Add a challenge they can do, or lower the threshold in Event details.`}
+      message={`${AUDIENCE_NAMES[attendanceMode]} can earn only ${formatNumber(maxPoints)} of the ${threshold} points that enter the drawing. Add a challenge they can do, or ask for fewer points in Event details.`}
     />
   ));
 

@@ -1,5 +1,6 @@
 import type { ApiSchema } from '@/api/types';
 import { AppButton } from '@/components/buttons/AppButton';
+import { DownloadRow } from '@/components/console/DownloadRow';
 import {
   AttendanceModeAction,
   ReissueBadgeAction,
@@ -80,6 +81,15 @@ export function ConsoleMemberScreen({ route }: StackScreenProps<'ConsoleMember'>
             {member.registration.attendanceMode === 'in_person' && (
               <>
                 <CheckInRow registration={member.registration} />
+                <DownloadRow
+                  format="pdf"
+                  path={`/registrations/${registrationId}/printouts/badge`}
+                  icon="print-outline"
+                  tone="secondary"
+                  title="Print badge"
+                  subtitle="4 × 3 in"
+                  fileTitle={`${member.displayName} badge`}
+                />
                 <ReissueBadgeAction member={member} />
               </>
             )}

@@ -107,7 +107,7 @@ export function DrawingRunnerScreen({ navigation, route }: StackScreenProps<'Dra
         {eligibleCount === 0 && !winId && (
           <Notice
             tone="tertiary"
-            message="Nobody is eligible. Members need the threshold of points, and each can win once."
+            message="Nobody can win yet. Members enter by earning the points set in Event details, and each can win only once."
           />
         )}
         <AppButton

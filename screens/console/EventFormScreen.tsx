@@ -27,6 +27,9 @@ const MODE_CHANGE_HINTS = {
   hybrid: undefined,
 };
 
+const TIME_ZONE_CHANGE_HINT =
+  "Sessions don't move with the zone, so their clock times will change. Check them afterwards.";
+
 function getDefaultValues(event?: Event) {
   const timeZone = event?.timeZone ?? getDeviceTimeZone();
   const today = getDayKey(Date.now(), timeZone);
@@ -107,7 +110,13 @@ function EventForm({ event }: { event?: Event }) {
         placeholder="Chicago"
         autoCapitalize="words"
       />
-      <PickerField control={control} name="timeZone" label="Time zone" options={timeZoneOptions} />
+      <PickerField
+        control={control}
+        name="timeZone"
+        label="Time zone"
+        hint={event && timeZone !== event.timeZone ? TIME_ZONE_CHANGE_HINT : undefined}
+        options={timeZoneOptions}
+      />
       <TimeRangeFields form={form} timeZone={timeZone} />
       <ImageField
         control={control}

@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import type { ApiSchema } from '@/api/types';
+import { SessionPickerField } from '@/components/console/SessionPickerField';
 import { FormLoader } from '@/components/forms/FormLoader';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { PickerField } from '@/components/inputs/PickerField';
 import { SwitchField } from '@/components/inputs/SwitchField';
 import { TextField } from '@/components/inputs/TextField';
 import { OptionsField } from '@/components/polls/OptionsField';
-import { useSessionOptions } from '@/hooks/useSessionOptions';
 import type { StackScreenProps } from '@/navigators/types';
 import { pollFormSchema } from '@/schemas/polls';
 import { useDeletePoll, usePoll, useSavePoll } from '@/services/polls';
@@ -21,7 +20,6 @@ interface PollFormProps {
 function PollForm({ eventId, sessionId = '', poll }: PollFormProps) {
   const savePoll = useSavePoll(poll?.id);
   const deletePoll = useDeletePoll();
-  const sessionOptions = useSessionOptions(eventId).options;
   const form = useForm({
     resolver: zodResolver(pollFormSchema),
     defaultValues: { sessionId, question: '', options: ['', ''], ...poll, isLive: false },
@@ -45,14 +43,7 @@ function PollForm({ eventId, sessionId = '', poll }: PollFormProps) {
       }
     >
       {!poll && (
-        <PickerField
-          control={control}
-          name="sessionId"
-          label="Session"
-          placeholder="Choose a session"
-          emptyMessage="Add a session first. Every poll belongs to one."
-          options={sessionOptions}
-        />
+        <SessionPickerField control={control} name="sessionId" label="Session" eventId={eventId} />
       )}
       <TextField control={control} name="question" label="Question" />
       <OptionsField control={control} name="options" label="Answers" />

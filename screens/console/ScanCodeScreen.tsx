@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { AppButton } from '@/components/buttons/AppButton';
 import { ScanCodeImage } from '@/components/scan/ScanCodeImage';
 import { AppText } from '@/components/ui/AppText';
@@ -32,6 +33,7 @@ export function ScanCodeScreen({ route }: StackScreenProps<'ScanCode'>) {
   const query = useScanCode(route.params);
   const reissueCode = useReissueScanCode(route.params);
   const { label, instruction } = TEXTS_BY_TYPE[route.params.type];
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   async function confirmReissue() {
     const isConfirmed = await requestConfirmation({

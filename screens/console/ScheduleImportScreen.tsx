@@ -1,22 +1,18 @@
 import { useState } from 'react';
-import type { LocalFile } from '@/adapters/filePicker';
-import { getAdapters } from '@/adapters/registry';
-import { getErrorMessage } from '@/api/errorMessages';
-import { isRefusal, RequestError } from '@/api/requestError';
 import { AppButton } from '@/components/buttons/AppButton';
 import { DownloadRow } from '@/components/console/DownloadRow';
 import { ImportPreview } from '@/components/console/ImportPreview';
+import { pickDocument } from '@/components/console/pickDocument';
 import { OptionRow } from '@/components/inputs/OptionRow';
+import { UploadFailureNotice } from '@/components/inputs/UploadFailureNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { StackScreenProps } from '@/navigators/types';
 import { useEvent } from '@/services/events';
 import { useImportPreview, useImportSchedule } from '@/services/scheduleImport';
-import { MEGABYTE } from '@/utils/files';
 import { describeImportResult } from '@/utils/importReport';
 import { formatCount } from '@/utils/text';
 import { showToast } from '@/utils/toast';
@@ -33,11 +29,6 @@ const SPREADSHEET_MIME_TYPES = [
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
 
-function describeFileError(error: unknown): string {
-  const rowNumber = error instanceof RequestError ? error.problem?.rowNumber : undefined;
-  return rowNumber ? `Row ${rowNumber}: ${getErrorMessage(error)}` : getErrorMessage(error);
-}
-
 export function ScheduleImportScreen({ navigation, route }: StackScreenProps<'ScheduleImport'>) {
   const { eventId } = route.params;
   const isOnline = useIsOnline();
@@ -46,21 +37,11 @@ export function ScheduleImportScreen({ navigation, route }: StackScreenProps<'Sc
   const importSchedule = useImportSchedule(eventId);
   const [cancelMissing, setCancelMissing] = useState(false);
 
-  function previewFile(file: LocalFile | undefined) {
+  async function pickFile() {
+    const file = await pickDocument(SPREADSHEET_MIME_TYPES, MAX_FILE_MEGABYTES);
     if (!file) return;
-    // Checked here too: a phone reports a refusal in mid-upload as a network error.
-    if ((file.sizeBytes ?? 0) > MAX_FILE_MEGABYTES * MEGABYTE) {
-      showToast('error', `${file.name} is larger than ${MAX_FILE_MEGABYTES} MB.`);
-      return;
-    }
     setCancelMissing(false);
     preview.mutate(file);
-  }
-
-  function pickFile() {
-    getAdapters()
-      .filePicker.pickDocument(SPREADSHEET_MIME_TYPES)
-      .then(previewFile, () => showToast('error', "That file couldn't be opened"));
   }
 
   if (!preview.isSuccess) {
@@ -79,20 +60,11 @@ export function ScheduleImportScreen({ navigation, route }: StackScreenProps<'Sc
       >
         <ScrollContent>
           {preview.isError && (
-            <Notice
-              tone="error"
+            <UploadFailureNotice
+              error={preview.error}
               title={preview.variables.name}
-              message={describeFileError(preview.error)}
-            >
-              {!isRefusal(preview.error) && (
-                <AppButton
-                  size="small"
-                  variant="neutral"
-                  label="Retry upload"
-                  onPress={() => previewFile(preview.variables)}
-                />
-              )}
-            </Notice>
+              onRetry={() => preview.mutate(preview.variables)}
+            />
           )}
           <EmptyState
             icon="grid-outline"

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
 import type { ApiSchema } from '@/api/types';
 import { DownloadRow } from '@/components/console/DownloadRow';
 import { TimeRangeFields } from '@/components/console/TimeRangeFields';
@@ -8,6 +9,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { PickerField } from '@/components/inputs/PickerField';
 import { SwitchField } from '@/components/inputs/SwitchField';
 import { TextField, URL_INPUT_PROPS } from '@/components/inputs/TextField';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { combineQueries } from '@/components/ui/QueryContent';
 import type { StackScreenProps } from '@/navigators/types';
@@ -17,7 +19,7 @@ import { useEvent } from '@/services/events';
 import { useDeleteSession, useSaveSession, useStaffSession } from '@/services/sessions';
 import { useSpeakers } from '@/services/speakers';
 import { formatCount } from '@/utils/text';
-import { getLocalDateTime, HOUR_MS } from '@/utils/time';
+import { getDayKey, getLocalDateTime, HOUR_MS } from '@/utils/time';
 
 type StaffSession = ApiSchema<'StaffSession'>;
 
@@ -36,7 +38,40 @@ function describeDeletion({ title, starCount }: StaffSession) {
   };
 }
 
+/** `localDateTime` is yyyy-MM-ddTHH:mm in the event's zone. */
+function isOutsideEventDates(
+  localDateTime: string,
+  { startsAt, endsAt, timeZone }: ApiSchema<'Event'>,
+) {
+  const day = localDateTime.slice(0, 10);
+  return day < getDayKey(startsAt, timeZone) || day > getDayKey(endsAt, timeZone);
+}
+
+function DoorCodeRows({ session: { id, title } }: { session: StaffSession }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <ListRow
+        icon="qr-code-outline"
+        title="Door code"
+        subtitle="Show or reissue it"
+        onPress={() => navigation.navigate('ScanCode', { type: 'session', id, name: title })}
+      />
+      <DownloadRow
+        format="pdf"
+        path={`/sessions/${id}/printouts/sign`}
+        icon="print-outline"
+        tone="secondary"
+        title="Print the door sign"
+        subtitle="Members scan it to check in"
+        fileTitle={`${title} door sign`}
+      />
+    </>
+  );
+}
+
 function SessionForm({ event, session }: { event: ApiSchema<'Event'>; session?: StaffSession }) {
+  const navigation = useNavigation();
   const saveSession = useSaveSession(event.id, session?.id);
   const deleteSession = useDeleteSession(event.id);
   const speakers = useSpeakers(event.id).data ?? [];
@@ -58,6 +93,7 @@ function SessionForm({ event, session }: { event: ApiSchema<'Event'>; session?: 
     },
   });
   const { control } = form;
+  const startsAt = useWatch({ control, name: 'startsAt' });
 
   return (
     <FormScreen
@@ -94,6 +130,13 @@ function SessionForm({ event, session }: { event: ApiSchema<'Event'>; session?: 
       )}
       <TextField control={control} name="title" label="Title" autoCapitalize="words" />
       <TimeRangeFields form={form} timeZone={event.timeZone} />
+      {isOutsideEventDates(startsAt, event) && (
+        <Notice
+          tone="tertiary"
+          icon="warning-outline"
+          message="This is outside the event's dates."
+        />
+      )}
       <TextField control={control} name="room" label="Room" isOptional autoCapitalize="words" />
       <TextField
         control={control}
@@ -113,7 +156,11 @@ function SessionForm({ event, session }: { event: ApiSchema<'Event'>; session?: 
           label: name,
           description: title,
         }))}
-        emptyMessage="Add speakers under Speakers in the console first."
+        emptyMessage="This event has no speakers yet."
+        addAction={{
+          label: 'Add a speaker',
+          onPress: () => navigation.navigate('SpeakerForm', { eventId: event.id }),
+        }}
       />
       <TextField control={control} name="description" label="Description" isOptional multiline />
       <TextField
@@ -125,17 +172,7 @@ function SessionForm({ event, session }: { event: ApiSchema<'Event'>; session?: 
         placeholder="https://"
         {...URL_INPUT_PROPS}
       />
-      {session && (
-        <DownloadRow
-          format="pdf"
-          path={`/sessions/${session.id}/printouts/sign`}
-          icon="print-outline"
-          tone="secondary"
-          title="Print the door sign"
-          subtitle="Members scan it to check in"
-          fileTitle={`${session.title} door sign`}
-        />
-      )}
+      {session && event.mode !== 'virtual' && <DoorCodeRows session={session} />}
     </FormScreen>
   );
 }

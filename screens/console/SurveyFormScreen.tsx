@@ -3,16 +3,15 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import type { ApiSchema } from '@/api/types';
+import { SessionPickerField } from '@/components/console/SessionPickerField';
 import { FormLoader } from '@/components/forms/FormLoader';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { PickerField } from '@/components/inputs/PickerField';
 import { TextField } from '@/components/inputs/TextField';
 import { createQuestionValues, QuestionBuilder } from '@/components/surveys/QuestionBuilder';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SURVEY_QUESTION_TYPE_LABELS } from '@/constants/liveLabels';
 import { useTheme } from '@/context/ThemeContext';
-import { useSessionOptions } from '@/hooks/useSessionOptions';
 import type { StackScreenProps } from '@/navigators/types';
 import { surveyFormSchema, type SurveyFormValues } from '@/schemas/surveys';
 import { useDeleteSurvey, useSaveSurvey, useSurvey } from '@/services/surveys';
@@ -66,7 +65,6 @@ function SurveyForm(props: SurveyFormProps) {
   const { eventId, survey } = props;
   const saveSurvey = useSaveSurvey(eventId, survey?.id);
   const deleteSurvey = useDeleteSurvey(eventId);
-  const sessionOptions = useSessionOptions(eventId).options;
   const [defaultValues] = useState(() => createDefaultValues(props));
   const form = useForm({ resolver: zodResolver(surveyFormSchema), defaultValues });
   const { control } = form;
@@ -93,12 +91,13 @@ function SurveyForm(props: SurveyFormProps) {
         <FrozenQuestions questions={survey.questions} />
       ) : (
         <>
-          <PickerField
+          <SessionPickerField
             control={control}
             name="sessionId"
             label="About"
             hint="A survey about a session is also on its Feedback tab."
-            options={[{ value: '', label: 'The whole event' }, ...sessionOptions]}
+            eventId={eventId}
+            defaultOption={{ value: '', label: 'The whole event' }}
           />
           <QuestionBuilder control={control} />
         </>

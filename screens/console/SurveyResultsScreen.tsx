@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { DownloadRow } from '@/components/console/DownloadRow';
 import { QuestionResultCard } from '@/components/surveys/QuestionResultCard';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -37,7 +38,19 @@ export function SurveyResultsScreen({ route }: StackScreenProps<'SurveyResults'>
                 message="An announcement is a good way to ask for them."
               />
             ) : (
-              questions.map((result) => <QuestionResultCard key={result.id} result={result} />)
+              <>
+                {questions.map((result) => (
+                  <QuestionResultCard key={result.id} result={result} />
+                ))}
+                <DownloadRow
+                  format="csv"
+                  path={`/surveys/${surveyId}/exports/answers`}
+                  icon="download-outline"
+                  title="Export the answers"
+                  subtitle="A CSV file, without names"
+                  fileTitle={title}
+                />
+              </>
             )}
           </ScrollContent>
         )}

@@ -1,15 +1,11 @@
 import { act } from '@testing-library/react-native';
-import { SESSIONS, STAFF_PROFILE } from '@/dev/fixtures/core';
+import { SESSIONS } from '@/dev/fixtures/core';
 import { renderScreen } from '../support/renderApp';
 
 export const SESSION_ID = SESSIONS.live.id;
 
 export function renderSession(fixtures = {}, screenName = 'SessionDetail') {
   return renderScreen(screenName, { params: { sessionId: SESSION_ID }, fixtures });
-}
-
-export function renderStaffScreen(name, fixtures = {}, params = {}) {
-  return renderScreen(name, { params, fixtures: { getProfile: STAFF_PROFILE, ...fixtures } });
 }
 
 export function advanceSeconds(seconds) {

@@ -1,17 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ANNOUNCEMENT, createPageFixture, DOCUMENT, PAGES, SPONSOR } from '@/dev/fixtures/content';
-import { SESSIONS, STAFF_PROFILE } from '@/dev/fixtures/core';
+import { SESSIONS } from '@/dev/fixtures/core';
 import { createProblem, NETWORK_FAILURE, TIMEOUT_FAILURE } from '@/dev/standIns/inMemoryApi';
-import { confirmDialog, fillField, pressControl, renderScreen } from '../support/renderApp';
+import { confirmDialog, fillField, pressControl } from '../support/renderApp';
+import { renderStaffScreen } from './support';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
-function renderConsole(name, fixtures = {}, params = {}) {
-  return renderScreen(name, { params, fixtures: { getProfile: STAFF_PROFILE, ...fixtures } });
-}
-
 async function composeAnnouncement(sendAnnouncement = { ...ANNOUNCEMENT, recipientCount: 1284 }) {
-  const app = await renderConsole('AnnouncementForm', { sendAnnouncement });
+  const app = await renderStaffScreen('AnnouncementForm', { sendAnnouncement });
   await screen.findByText('Reaches 1,284 members');
   await fillField('Title', 'Fire drill');
   await fillField('Message', 'Use the stairs.');
@@ -74,7 +71,7 @@ describe('the announcement composer', () => {
   });
 
   it('retracts a sent announcement', async () => {
-    await renderConsole('ConsoleAnnouncements');
+    await renderStaffScreen('ConsoleAnnouncements');
     await pressControl(/^Banquet doors/);
     await pressControl('Retract announcement');
     await confirmDialog('Retract announcement');
@@ -83,25 +80,38 @@ describe('the announcement composer', () => {
   });
 });
 
-it('lists a sponsor after it is added with a link', async () => {
-  const createSponsor = ({ body }) => ({ ...SPONSOR, ...body, id: 'new' });
-  const { api } = await renderConsole('ConsoleSponsors', { createSponsor });
-  await pressControl('Add sponsor');
-  await fillField('Name', 'Acme');
-  await pressControl('Add a link');
-  await fillField('Link 1 label', 'Site');
-  await fillField('Link 1 address', 'https://example.org');
-  await pressControl('Save');
+describe('the sponsor form', () => {
+  async function openSponsorForm() {
+    const createSponsor = ({ body }) => ({ ...SPONSOR, ...body, id: 'new' });
+    const app = await renderStaffScreen('ConsoleSponsors', { createSponsor });
+    await pressControl('Add sponsor');
+    await fillField('Name', 'Acme');
+    return app;
+  }
 
-  expect(await screen.findByRole('button', { name: 'Acme, Gold' })).toBeOnTheScreen();
-  expect(api.getRequests('createSponsor')[0].body.links).toEqual([
-    { label: 'Site', url: 'https://example.org' },
-  ]);
+  it('returns to a list that has the new sponsor', async () => {
+    await openSponsorForm();
+    await pressControl('Save');
+
+    expect(await screen.findByRole('button', { name: 'Acme, Gold' })).toBeOnTheScreen();
+  });
+
+  it('saves an added link', async () => {
+    const { api } = await openSponsorForm();
+    await pressControl('Add a link');
+    await fillField('Link 1 label', 'Site');
+    await fillField('Link 1 address', 'https://example.org');
+    await pressControl('Save');
+
+    expect(api.getRequests('createSponsor')[0].body.links).toEqual([
+      { label: 'Site', url: 'https://example.org' },
+    ]);
+  });
 });
 
 describe('the page form', () => {
   it('previews Markdown', async () => {
-    await renderConsole('PageForm', {}, { kind: 'page' });
+    await renderStaffScreen('PageForm', {}, { kind: 'page' });
     await fillField('Text', '## Parking');
     await pressControl('Preview', 'tab');
 
@@ -110,7 +120,7 @@ describe('the page form', () => {
 
   it("keeps the text and shows the server's refusal of a link", async () => {
     const fieldErrors = [{ path: 'body', message: 'link "ftp://a" must start with https://' }];
-    await renderConsole(
+    await renderStaffScreen(
       'PageForm',
       { createPage: createProblem(400, 'validation_failed', { fieldErrors }) },
       { kind: 'page' },
@@ -124,7 +134,7 @@ describe('the page form', () => {
   });
 
   it('requires an image for a map', async () => {
-    await renderConsole('PageForm', {}, { kind: 'map' });
+    await renderStaffScreen('PageForm', {}, { kind: 'map' });
     await fillField('Title', 'Lobby');
     await pressControl('Save');
 
@@ -132,26 +142,39 @@ describe('the page form', () => {
   });
 });
 
-it('moves a page past the previous page of its kind', async () => {
+describe('the page order', () => {
   const lastPage = createPageFixture({ title: 'Parking', sortOrder: 9 });
-  const { api } = await renderConsole('ConsolePages', {
-    listPages: { items: [PAGES.welcome, PAGES.map, lastPage] },
-  });
-  await pressControl('Move Parking up');
 
-  expect(api.getRequests('reorderPages')[0].body.pageIds).toEqual([
-    lastPage.id,
-    PAGES.map.id,
-    PAGES.welcome.id,
-  ]);
-  await waitFor(() =>
-    expect(screen.getByRole('button', { name: 'Move Parking down' })).toBeEnabled(),
-  );
+  async function moveLastPageUp() {
+    const app = await renderStaffScreen('ConsolePages', {
+      listPages: { items: [PAGES.welcome, PAGES.map, lastPage] },
+    });
+    await pressControl('Move Parking up');
+    return app;
+  }
+
+  it('moves a page past the previous page of its kind', async () => {
+    const { api } = await moveLastPageUp();
+
+    expect(api.getRequests('reorderPages')[0].body.pageIds).toEqual([
+      lastPage.id,
+      PAGES.map.id,
+      PAGES.welcome.id,
+    ]);
+  });
+
+  it('shows the page at its new position', async () => {
+    await moveLastPageUp();
+
+    expect(
+      await screen.findByRole('button', { name: 'Move Parking down', disabled: false }),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('the document form', () => {
   it('keeps the title through a failed upload and its retry', async () => {
-    const { api } = await renderConsole('DocumentForm', {
+    const { api } = await renderStaffScreen('DocumentForm', {
       uploadMedia: NETWORK_FAILURE,
       createDocument: DOCUMENT,
     });
@@ -174,7 +197,7 @@ describe('the document form', () => {
   });
 
   it('refuses a file over 50 MB without uploading it', async () => {
-    const { api, adapters } = await renderConsole('DocumentForm');
+    const { api, adapters } = await renderStaffScreen('DocumentForm');
     adapters.filePicker.pickDocument.mockResolvedValue({
       name: 'Film.pdf',
       sizeBytes: 51 * 1024 * 1024,

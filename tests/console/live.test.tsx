@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { COMMENT, POLL, SURVEY } from '@/dev/fixtures/live';
+import { createSequence, SESSION_ID } from '../live/support';
 import { fillField, pressControl } from '../support/renderApp';
-import { createSequence, renderStaffScreen, SESSION_ID } from './support';
+import { renderStaffScreen } from './support';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
@@ -38,6 +39,17 @@ describe('polls', () => {
     await submitPoll(['Austin', 'Austin ']);
 
     expect(await screen.findByText('Make each answer different.')).toBeOnTheScreen();
+  });
+
+  it('opens a draft from the list', async () => {
+    const { api } = await renderStaffScreen('ConsolePolls', {
+      listEventPolls: { items: [{ ...POLL, status: 'draft' }] },
+      updatePoll: POLL,
+    });
+
+    await pressControl(/^Open poll/);
+
+    expect(api.getRequests('updatePoll')).toMatchObject([{ body: { status: 'live' } }]);
   });
 
   it('says how many votes a deletion removes', async () => {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { EVENT, FIXTURE_TIME, SESSIONS, STAFF_PROFILE } from '@/dev/fixtures/core';
+import { FIXTURE_TIME, SESSIONS } from '@/dev/fixtures/core';
 import {
   ATTENDEE,
   DRAWING,
@@ -8,17 +8,10 @@ import {
   OVERVIEW,
   STAFF_CHALLENGE,
 } from '@/dev/fixtures/networking';
-import { confirmDialog, fillField, pressControl, renderScreen } from '../support/renderApp';
+import { confirmDialog, fillField, pressControl } from '../support/renderApp';
+import { renderStaffScreen, STAFF_EVENT } from './support';
 
-const STAFF_EVENT = { ...EVENT, code: 'GRAND7' };
 const registrationId = EVENT_MEMBER.registration.id;
-
-function renderStaffScreen(name, fixtures = {}, params = {}) {
-  return renderScreen(name, {
-    params,
-    fixtures: { getProfile: STAFF_PROFILE, listEvents: { items: [STAFF_EVENT] }, ...fixtures },
-  });
-}
 
 describe('overview', () => {
   it('keeps the counts current', async () => {
@@ -34,6 +27,12 @@ describe('overview', () => {
     await renderStaffScreen('Console', { getEventOverview: { ...OVERVIEW, sessionCount: 0 } });
 
     expect(await screen.findByText('4 of 5 done')).toBeVisible();
+  });
+
+  it('counts the live polls on their menu row', async () => {
+    await renderStaffScreen('Console');
+
+    expect(await screen.findByText('1 live')).toBeVisible();
   });
 
   it('shares the event code', async () => {

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { EVENT, SESSIONS, STAFF_PROFILE } from '@/dev/fixtures/core';
+import { SESSIONS } from '@/dev/fixtures/core';
+import { EVENT_MEMBER } from '@/dev/fixtures/networking';
 import { createProblem } from '@/dev/standIns/inMemoryApi';
-import { pressControl, renderScreen } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
+import { renderStaffScreen } from './support';
 
 const REPORT = {
   createdCount: 1,
@@ -25,9 +27,7 @@ const REPORT = {
 };
 
 async function previewFile(importSchedule = REPORT) {
-  const app = await renderScreen('ScheduleImport', {
-    fixtures: { getProfile: STAFF_PROFILE, importSchedule },
-  });
+  const app = await renderStaffScreen('ScheduleImport', { importSchedule });
   await pressControl('Choose a file');
   return app;
 }
@@ -64,16 +64,23 @@ it('explains a refused file with its row', async () => {
   expect(await screen.findByText(/Row 12: A quotation mark/)).toBeOnTheScreen();
 });
 
-it('shares an export', async () => {
-  const { adapters } = await renderScreen('ConsoleExports', {
-    fixtures: { getProfile: STAFF_PROFILE },
-  });
+it('shares an export under its title', async () => {
+  const { adapters } = await renderStaffScreen('ConsoleExports');
   await pressControl(/^Registrations/);
 
   await waitFor(() =>
     expect(adapters.fileStore.sharedUris).toEqual([expect.stringMatching(/Registrations\.csv$/)]),
   );
-  expect(adapters.fileStore.downloadedUrls).toContain(
-    `${adapters.apiUrl}/events/${EVENT.id}/exports/registrations`,
+});
+
+it("downloads one member's badge", async () => {
+  const registrationId = EVENT_MEMBER.registration.id;
+  const { adapters } = await renderStaffScreen('ConsoleMember', {}, { registrationId });
+  await pressControl(/^Print badge/);
+
+  await waitFor(() =>
+    expect(adapters.fileStore.downloadedUrls).toContain(
+      `${adapters.apiUrl}/registrations/${registrationId}/printouts/badge`,
+    ),
   );
 });
