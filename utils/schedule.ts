@@ -26,7 +26,8 @@ export function getTrackNames({ track }: Pick<Session, 'track'>): string[] {
 }
 
 export function listTracks(sessions: Session[]): string[] {
-  return [...new Set(sessions.flatMap(getTrackNames))].sort();
+  const trackFields = [...new Set(sessions.map(({ track }) => track))];
+  return [...new Set(trackFields.flatMap((track) => getTrackNames({ track })))].sort();
 }
 
 export function formatSpeakerNames(session: Session, speakerNames: Map<string, string>): string {
@@ -36,11 +37,15 @@ export function formatSpeakerNames(session: Session, speakerNames: Map<string, s
 /** Groups sorted sessions by the calendar day of their start. */
 export function groupSessionsByDay(sessions: Session[], timeZone: string): Map<string, Session[]> {
   const sessionsByDay = new Map<string, Session[]>();
+  let daySessions: Session[] = [];
   for (const session of sessions) {
-    const dayKey = getDayKey(session.startsAt, timeZone);
-    const daySessions = sessionsByDay.get(dayKey) ?? [];
+    // Parallel sessions share a start, whose day is worked out once.
+    if (session.startsAt !== daySessions.at(-1)?.startsAt) {
+      const dayKey = getDayKey(session.startsAt, timeZone);
+      daySessions = sessionsByDay.get(dayKey) ?? [];
+      sessionsByDay.set(dayKey, daySessions);
+    }
     daySessions.push(session);
-    sessionsByDay.set(dayKey, daySessions);
   }
   return sessionsByDay;
 }

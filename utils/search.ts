@@ -1,10 +1,14 @@
-/** Lower-cases `text`, removes its accents and straightens the apostrophe that iOS types. */
-export function normalizeSearchText(text: string): string {
+function removeAccents(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/’/g, "'")
-    .toLowerCase();
+    .replace(/’/g, "'");
+}
+
+/** Lower-cases `text`, removes its accents and straightens the apostrophe that iOS types. */
+export function normalizeSearchText(text: string): string {
+  // Only the runs outside ASCII are decomposed, which spares nearly all of a large schedule's text.
+  return text.replace(/[\u0080-\uffff]+/g, removeAccents).toLowerCase();
 }
 
 /** Returns a test of whether normalized text contains every word of `query`. */

@@ -1,26 +1,24 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ApiSchema } from '@/api/types';
 import { ChoiceChip } from '@/components/buttons/ChoiceChip';
 import { SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { SearchField } from '@/components/inputs/SearchField';
-import { EmptyState, NoSearchResults } from '@/components/ui/EmptyState';
 import { useTheme } from '@/context/ThemeContext';
-import { useSpeakerNames } from '@/services/speakers';
 import { useCurrentTime, useDeviceTimeZone } from '@/store/deviceTime';
-import {
-  createSessionSearch,
-  findCurrentSession,
-  getTrackNames,
-  groupSessionsByDay,
-  listTracks,
-} from '@/utils/schedule';
+import { findCurrentSession, groupSessionsByDay, listTracks } from '@/utils/schedule';
 import { formatWeekday, getDayKey } from '@/utils/time';
-import { SessionList } from './SessionList';
+import { ScheduleResults } from './ScheduleResults';
 
 interface ScheduleBrowserProps {
   event: ApiSchema<'Event'>;
   sessions: ApiSchema<'Session'>[];
+}
+
+interface TrackFilterProps {
+  tracks: string[];
+  selectedTrack?: string;
+  onChange(track: string | undefined): void;
 }
 
 /** "Fri 16" for "2027-07-16" */
@@ -28,12 +26,38 @@ function formatDayTab(dayKey: string): string {
   return `${formatWeekday(dayKey, 'UTC')} ${Number(dayKey.slice(-2))}`;
 }
 
+const TrackFilter = memo(function TrackFilter({
+  tracks,
+  selectedTrack,
+  onChange,
+}: TrackFilterProps) {
+  const { tw } = useTheme();
+  return (
+    <View role="radiogroup" aria-label="Track" style={tw`pb-2`}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`gap-1.5 px-5`}
+      >
+        {[undefined, ...tracks].map((name) => (
+          <ChoiceChip
+            key={name ?? ''}
+            label={name ?? 'All tracks'}
+            isSelected={name === selectedTrack}
+            onPress={() => onChange(name)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+});
+
 /** The schedule by day and track. A search covers every day. */
 export function ScheduleBrowser({ event, sessions }: ScheduleBrowserProps) {
   const { tw } = useTheme();
   const nowMs = useCurrentTime();
   const timeZone = useDeviceTimeZone();
-  const speakerNames = useSpeakerNames(event.id);
   const [query, setQuery] = useState('');
   const [selectedTrack, setSelectedTrack] = useState<string>();
   const [selectedDayKey, setSelectedDayKey] = useState(() => {
@@ -43,44 +67,18 @@ export function ScheduleBrowser({ event, sessions }: ScheduleBrowserProps) {
 
   const tracks = useMemo(() => listTracks(sessions), [sessions]);
   const sessionsByDay = useMemo(() => groupSessionsByDay(sessions, timeZone), [sessions, timeZone]);
-  const searchSessions = useMemo(
-    () => createSessionSearch(sessions, speakerNames),
-    [sessions, speakerNames],
-  );
 
   // An edit by staff can remove the selected day or track.
   const dayKeys = [...sessionsByDay.keys()];
   const dayKey = dayKeys.find((key) => key === selectedDayKey) ?? dayKeys[0] ?? '';
   const track = tracks.find((name) => name === selectedTrack);
   const searchQuery = useDeferredValue(query).trim();
-  const isSearching = searchQuery !== '';
-
-  const candidates = isSearching ? searchSessions(searchQuery) : (sessionsByDay.get(dayKey) ?? []);
-  const visibleSessions = track
-    ? candidates.filter((session) => getTrackNames(session).includes(track))
-    : candidates;
-
-  const emptyState = track ? (
-    <EmptyState
-      isCompact
-      icon="funnel-outline"
-      title={`Nothing in ${track}`}
-      message={
-        isSearching
-          ? 'No session in this track matches your search.'
-          : 'This track has no sessions on this day.'
-      }
-      action={{ label: 'Show all tracks', onPress: () => setSelectedTrack(undefined) }}
-    />
-  ) : (
-    <NoSearchResults query={searchQuery} />
-  );
 
   return (
     <>
       <View style={tw`gap-2.5 px-5 pb-2`}>
         <SearchField placeholder="Search sessions or speakers" value={query} onChange={setQuery} />
-        {!isSearching && (
+        {searchQuery === '' && (
           <SegmentedControl
             label="Day"
             options={dayKeys.map((value) => ({ value, label: formatDayTab(value) }))}
@@ -90,31 +88,16 @@ export function ScheduleBrowser({ event, sessions }: ScheduleBrowserProps) {
         )}
       </View>
       {tracks.length > 1 && (
-        <View role="radiogroup" aria-label="Track" style={tw`pb-2`}>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={tw`gap-1.5 px-5`}
-          >
-            {[undefined, ...tracks].map((name) => (
-              <ChoiceChip
-                key={name ?? ''}
-                label={name ?? 'All tracks'}
-                isSelected={name === track}
-                onPress={() => setSelectedTrack(name)}
-              />
-            ))}
-          </ScrollView>
-        </View>
+        <TrackFilter tracks={tracks} selectedTrack={track} onChange={setSelectedTrack} />
       )}
-      <SessionList
-        key={`${isSearching ? searchQuery : dayKey}/${track}`}
+      <ScheduleResults
         event={event}
-        sessions={visibleSessions}
-        hasDayHeaders={isSearching}
-        opensAtCurrentTime={!isSearching}
-        emptyState={emptyState}
+        sessions={sessions}
+        sessionsByDay={sessionsByDay}
+        dayKey={dayKey}
+        searchQuery={searchQuery}
+        track={track}
+        onTrackChange={setSelectedTrack}
       />
     </>
   );

@@ -1,4 +1,5 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { ApiSchema } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
@@ -23,6 +24,8 @@ interface SessionListProps {
   sessions: Session[];
   hasDayHeaders?: boolean;
   opensAtCurrentTime?: boolean;
+  /** The list returns to its top whenever this changes to a value that is not empty. */
+  scrollResetKey?: string;
   overlaps?: Map<string, Session[]>;
   header?: ReactElement;
   emptyState?: ReactElement;
@@ -41,6 +44,7 @@ export function SessionList({
   sessions,
   hasDayHeaders,
   opensAtCurrentTime,
+  scrollResetKey,
   overlaps,
   header,
   emptyState,
@@ -58,6 +62,11 @@ export function SessionList({
     const index = rows.findIndex(({ key }) => key === currentSession?.startsAt);
     return index > 1 ? index : undefined;
   });
+
+  const listRef = useRef<FlashListRef<ScheduleRow>>(null);
+  useLayoutEffect(() => {
+    if (scrollResetKey) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function renderRow(row: ScheduleRow) {
     if (row.type === 'session') {
@@ -87,6 +96,7 @@ export function SessionList({
 
   return (
     <CardList
+      ref={listRef}
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
