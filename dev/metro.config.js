@@ -3,5 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
+// The browser camera's QR decoder.
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;

@@ -1,6 +1,8 @@
-// expo-camera's web build downloads its decoder from a CDN. This one loads it from dev/public.
+// expo-camera's web build downloads its decoder from a CDN. This one gets it from Metro.
+import { Asset } from 'expo-asset';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import decoderAsset from 'zxing-wasm/reader/zxing_reader.wasm';
 import type { CameraPermission, CameraPreviewProps, CodeCamera } from '@/adapters/camera';
 
 const FRAME_INTERVAL_MS = 200;
@@ -13,7 +15,7 @@ const VIDEO_STYLE = {
 
 let permission: CameraPermission = 'undetermined';
 
-prepareZXingModule({ overrides: { locateFile: (fileName: string) => `/${fileName}` } });
+prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoderAsset).uri } });
 
 function openStream(): Promise<MediaStream> {
   return navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } });
