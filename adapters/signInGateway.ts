@@ -32,16 +32,19 @@ async function createCodeChallenge(codeVerifier: string): Promise<string> {
   return digest.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '');
 }
 
+export function isSignInCallback(url: string): boolean {
+  return url.startsWith(Linking.createURL('auth'));
+}
+
 export function createOidcSignInGateway(authBrowser: AuthBrowser): SignInGateway {
   const handledUrls = new Set<string>();
 
   // Android may report the browser as dismissed and deliver the redirect through Linking instead,
   // possibly to a new process, or deliver both. So the verifier is stored, and a URL is used once.
   async function completeSignIn(url: string) {
-    const { code, error } = Linking.parse(url).queryParams ?? {};
-    const isCallback = url.startsWith(Linking.createURL('auth')) && !handledUrls.has(url);
-    if (!isCallback) return undefined;
+    if (!isSignInCallback(url) || handledUrls.has(url)) return undefined;
     handledUrls.add(url);
+    const { code, error } = Linking.parse(url).queryParams ?? {};
 
     const { secureStorage } = getAdapters();
     const codeVerifier = await secureStorage.getItem(CODE_VERIFIER_KEY);

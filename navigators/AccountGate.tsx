@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { AccountProvider } from '@/context/AccountProvider';
@@ -5,11 +6,13 @@ import { useAppStartup } from '@/hooks/useAppStartup';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { useCredentialsStore } from '@/store/credentials';
 import { AppNavigator } from './AppNavigator';
+import { startLinkCapture } from './linking';
 
 /** Shows Sign-in or the signed-in app, whichever the stored credentials call for. */
 export function AccountGate() {
   const { status, retry } = useAppStartup();
   const userId = useCredentialsStore((state) => state.credentials?.userId);
+  useEffect(() => startLinkCapture(), []);
 
   if (status === 'loading') return null;
   if (status === 'failed') {

@@ -12,7 +12,7 @@ import { useProfile } from '@/services/profile';
 import { ContentListeners, contentScreens, contentStaffScreens } from './contentScreens';
 import { CoreListeners, coreScreens, coreStaffScreens } from './coreScreens';
 import { createLinkingOptions } from './linking';
-import { LiveListeners, liveScreens, liveStaffScreens } from './liveScreens';
+import { liveScreens, liveStaffScreens } from './liveScreens';
 import {
   NetworkingListeners,
   networkingScreens,
@@ -59,15 +59,16 @@ export function AppNavigator() {
 
   return (
     <NavigationContainer
+      // A pending link is read on mount, and its screen exists only once the profile is complete.
+      key={String(profile.isProfileComplete)}
       ref={navigationRef}
       theme={navigationTheme}
-      linking={linking}
+      linking={profile.isProfileComplete ? linking : undefined}
       documentTitle={{ enabled: false }}
     >
       <CoreListeners />
       <ContentListeners />
       <NetworkingListeners />
-      <LiveListeners />
       {/* Sheets render in this host, where they can reach the query cache and navigation. */}
       <Portal.Host>
         <Stack.Navigator screenOptions={{ headerShown: false }}>

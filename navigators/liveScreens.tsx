@@ -49,8 +49,3 @@ export const liveStaffScreens = (
     <Stack.Screen name="SurveyResults" component={SurveyResultsScreen} />
   </>
 );
-
-/** Mounted for as long as the account is signed in, whichever screen is open. */
-export function LiveListeners() {
-  return null;
-}
