@@ -1,5 +1,5 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
-import { defineTask, isTaskDefined } from 'expo-task-manager';
+import { defineTask } from 'expo-task-manager';
 
 const TASK_NAME = 'fetchUnseenNotifications';
 /** The shortest interval that Android accepts. Both systems treat it as a lower bound. */
@@ -21,9 +21,6 @@ export function defineBackgroundTask(run: () => Promise<void>): void {
 }
 
 export const deviceBackgroundTask: BackgroundTask = {
-  async register() {
-    if (isTaskDefined(TASK_NAME))
-      await registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES });
-  },
+  register: () => registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES }),
   unregister: () => unregisterTaskAsync(TASK_NAME),
 };

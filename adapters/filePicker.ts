@@ -34,10 +34,11 @@ export const deviceFilePicker: FilePicker = {
     if (!asset) return undefined;
 
     // Always re-encoded: an uncropped iOS pick can be HEIC, which the server does not read.
-    const scale = Math.min(1, maxEdgePixels / Math.max(asset.width, asset.height));
-    const image = await ImageManipulator.manipulate(asset.uri)
-      .resize({ width: Math.round(asset.width * scale) })
-      .renderAsync();
+    const context = ImageManipulator.manipulate(asset.uri);
+    // The picker reports a size of 0 when the system does not provide one.
+    const scale = maxEdgePixels / Math.max(asset.width, asset.height);
+    if (scale < 1) context.resize({ width: Math.max(1, Math.round(asset.width * scale)) });
+    const image = await context.renderAsync();
     // JPEG would flatten a logo's transparency to black.
     const format = asset.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
     const { uri } = await image.saveAsync({ format, compress: 0.85 });

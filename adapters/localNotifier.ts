@@ -44,7 +44,8 @@ const openedResponseKeys = new Set<string>();
 // nor `canAskAgain` alone tells whether the member has answered.
 async function getPermission(): Promise<NotificationPermission> {
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (status === 'granted') return 'granted';
+  // "undetermined" outranks the marker, which an iOS backup restores without the permission.
+  if (status !== 'denied') return status;
   const wasAsked = (await AsyncStorage.getItem(PROMPT_MARKER_KEY)) !== null;
   return canAskAgain && !wasAsked ? 'undetermined' : 'denied';
 }

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export interface NetworkMonitor {
   /** Reports whether `healthUrl` is reachable. Returns a function that unsubscribes. */
@@ -15,8 +16,16 @@ export const deviceNetworkMonitor: NetworkMonitor = {
       reachabilityTest: async (response) => response.status === 204,
     });
     // `null` means "not probed yet", which is not offline.
-    return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+    const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
       listener(isConnected !== false && isInternetReachable !== false),
     );
+    // iOS reports no network change to a suspended app, and the next probe may be a minute away.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void NetInfo.refresh();
+    });
+    return () => {
+      unsubscribe();
+      subscription.remove();
+    };
   },
 };

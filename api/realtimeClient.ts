@@ -28,12 +28,16 @@ export class RealtimeClient {
   private retryCount = 0;
   private wasInterrupted = false;
   private isStarted = false;
+  private isConnecting = false;
 
   constructor(
     private readonly socket: RealtimeSocket,
     private readonly callbacks: RealtimeCallbacks,
   ) {
-    socket.on('connect', () => void this.rejoinChannels());
+    socket.on('connect', () => {
+      this.isConnecting = false;
+      void this.rejoinChannels();
+    });
     socket.on('disconnect', () => this.scheduleReconnect());
     socket.on('connect_error', (error: Error) => {
       if (error.message === 'unauthenticated') callbacks.onUnauthenticated();
@@ -45,11 +49,15 @@ export class RealtimeClient {
   start(): void {
     this.isStarted = true;
     clearTimeout(this.retryTimer);
-    if (!this.socket.connected) this.socket.connect();
+    // A second `connect()` during the handshake would repeat it on the same transport.
+    if (this.socket.connected || this.isConnecting) return;
+    this.isConnecting = true;
+    this.socket.connect();
   }
 
   stop(): void {
     this.isStarted = false;
+    this.isConnecting = false;
     clearTimeout(this.retryTimer);
     this.socket.disconnect();
   }
@@ -78,14 +86,15 @@ export class RealtimeClient {
     };
   }
 
-  /** Asks the server for the channel's rooms. Repeating it picks up rooms newly authorized. */
-  async joinChannel(channel: Channel): Promise<boolean> {
+  private async joinChannel(channel: Channel): Promise<boolean> {
     const { errorCode } = await this.socket
       .timeout(JOIN_TIMEOUT_MS)
       .emitWithAck('channel.join', channel)
       .catch(() => ({ errorCode: 'service_unavailable' }));
-    // A disconnect schedules a reconnect, which joins every channel again.
-    if (errorCode && TRANSIENT_ERROR_CODES.includes(errorCode)) this.socket.disconnect();
+    // A disconnect schedules a reconnect, which joins every channel again. During a connection
+    // attempt it would instead end that attempt, with no event.
+    const isTransient = errorCode !== null && TRANSIENT_ERROR_CODES.includes(errorCode);
+    if (isTransient && this.socket.connected) this.socket.disconnect();
     return errorCode === null;
   }
 
@@ -103,6 +112,7 @@ export class RealtimeClient {
   // is turned off and this one covers every case.
   private scheduleReconnect(): void {
     this.wasInterrupted = true;
+    this.isConnecting = false;
     if (!this.isStarted) return;
     clearTimeout(this.retryTimer);
     this.retryTimer = setTimeout(() => this.start(), getRetryDelayMs(this.retryCount++));

@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { useAgendaQueueStore } from '@/store/agendaQueue';
+import { resolveConfirmation } from '@/store/confirmation';
 import { useNotificationHistoryStore } from '@/store/notificationHistory';
 import { createQueryClient } from './queryClient';
 import { createPersistOptions } from './queryPersistence';
@@ -18,6 +19,8 @@ export function AccountProvider({ userId, children }: PropsWithChildren<{ userId
       useAgendaQueueStore.persist.rehydrate(),
       useNotificationHistoryStore.persist.rehydrate(),
     ]).then(() => setAreStoresRestored(true));
+    // After a 401, an open dialog would otherwise stay above Sign-in.
+    return () => resolveConfirmation(false);
   }, []);
 
   // Until then the stores hold the previous account's state.

@@ -11,7 +11,7 @@ const STALE_TIME_MS = 30_000;
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {
-      /** Keeps the data on the device, so that it opens offline after a restart. */
+      /** Set through `PERSISTED_QUERY_OPTIONS`. */
       isPersisted?: boolean;
     };
     mutationMeta: {
@@ -28,8 +28,6 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
-        // A query that is garbage-collected also leaves the offline copy.
-        gcTime: Infinity,
         retry: (failureCount, error) => !isRefusal(error) && failureCount < MAX_RETRY_COUNT,
         retryDelay: getRetryDelayMs,
         // Unlike `error`, `fetchFailureReason` is not cleared when a socket message patches the data.

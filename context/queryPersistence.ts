@@ -4,53 +4,78 @@ import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
-import { createAccountStorage } from '@/store/accountStorage';
+import { PERSISTED_QUERY_OPTIONS } from '@/services/queryCache';
+import { type AccountStorage, createAccountStorage } from '@/store/accountStorage';
 
 /** Change it when the shape of persisted data changes: caches of another version are discarded. */
 const CACHE_VERSION = '1';
+/** Short, because Android pauses timers in the background, where a pending save may never run. */
+const SAVE_THROTTLE_MS = 200;
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
-/** Query data is immutable, so a save compresses only the queries that changed. */
-const compressedDataCache = new WeakMap<object, string>();
-
-function compressData(data: unknown): string {
-  const isObject = typeof data === 'object' && data !== null;
-  const cachedText = isObject && compressedDataCache.get(data);
-  if (cachedText) return cachedText;
-  const text = btoa(strFromU8(deflateSync(strToU8(JSON.stringify(data)), { level: 1 }), true));
-  if (isObject) compressedDataCache.set(data, text);
-  return text;
-}
-
-function decompressData(text: unknown): unknown {
-  const data = JSON.parse(strFromU8(inflateSync(strToU8(atob(text as string), true))));
-  if (typeof data === 'object' && data !== null) compressedDataCache.set(data, text as string);
-  return data;
-}
+const getDataKey = (queryHash: string) => `queryData.${queryHash}`;
 
 function replaceQueries(client: PersistedClient, queries: PersistedQuery[]): PersistedClient {
   return { ...client, clientState: { mutations: [], queries } };
 }
 
-/** Stores each query as a success to be refetched, whatever its last request did. */
-function serializeClient(client: PersistedClient): string {
-  const queries = client.clientState.queries.map(({ state, ...query }): PersistedQuery => ({
+/** Lists a query as a success to be refetched, whatever its last request did. */
+function createIndexEntry({ state, ...query }: PersistedQuery): PersistedQuery {
+  return {
     ...query,
     dehydratedAt: state.dataUpdatedAt,
     state: {
       ...state,
-      data: compressData(state.data),
+      data: undefined,
       status: 'success',
       fetchStatus: 'idle',
       error: null,
+      fetchFailureCount: 0,
       fetchFailureReason: null,
       isInvalidated: true,
     },
-  }));
-  // A constant timestamp makes equal snapshots serialize equally. `maxAge` does not use it.
-  return JSON.stringify({ ...replaceQueries(client, queries), timestamp: 1 });
+  };
+}
+
+/**
+ * Stores each query's data under a key of its own, and gives the persister only an index. A star
+ * then rewrites the agenda and not the schedule, and an unreadable value costs one query.
+ */
+function createSplitSerializer(storage: AccountStorage) {
+  /** Query data is immutable, so identity tells whether it has changed. */
+  const savedDataByHash = new Map<string, unknown>();
+
+  async function serialize(client: PersistedClient): Promise<string> {
+    const { queries } = client.clientState;
+    for (const savedHash of [...savedDataByHash.keys()]) {
+      if (queries.some(({ queryHash }) => queryHash === savedHash)) continue;
+      await storage.removeItem(getDataKey(savedHash));
+      savedDataByHash.delete(savedHash);
+    }
+    for (const { queryHash, state } of queries) {
+      if (savedDataByHash.get(queryHash) === state.data) continue;
+      await storage.setItem(getDataKey(queryHash), JSON.stringify(state.data));
+      savedDataByHash.set(queryHash, state.data);
+    }
+    // A constant timestamp makes equal indexes serialize equally. `maxAge` does not use it.
+    const index = replaceQueries({ ...client, timestamp: 1 }, queries.map(createIndexEntry));
+    return JSON.stringify(index);
+  }
+
+  async function restoreQuery(entry: PersistedQuery): Promise<PersistedQuery[]> {
+    const data = await storage.readJson(getDataKey(entry.queryHash));
+    savedDataByHash.set(entry.queryHash, data);
+    return data === undefined ? [] : [{ ...entry, state: { ...entry.state, data } }];
+  }
+
+  async function deserialize(text: string): Promise<PersistedClient> {
+    const index: PersistedClient = JSON.parse(text);
+    const queries = await Promise.all(index.clientState.queries.map(restoreQuery));
+    return replaceQueries(index, queries.flat());
+  }
+
+  return { serialize, deserialize };
 }
 
 /** When storage is full, gives up the event data fetched longest ago, never the profile or events. */
@@ -85,17 +110,18 @@ export function createPersistOptions(
   userId: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
   const storage = createAccountStorage(userId);
-  let savedSnapshot: string | undefined;
+  let savedIndex: string | undefined;
   const persister = createAsyncStoragePersister({
-    key: 'queryCache',
-    serialize: serializeClient,
+    ...createSplitSerializer(storage),
+    key: 'queryIndex',
+    throttleTime: SAVE_THROTTLE_MS,
     retry: dropOldestEventQuery,
     storage: {
       ...storage,
       // Every cache event asks for a save, also those of queries that are not persisted.
-      async setItem(key, snapshot) {
-        if (snapshot !== savedSnapshot) await storage.setItem(key, snapshot);
-        savedSnapshot = snapshot;
+      async setItem(key, index) {
+        if (index !== savedIndex) await storage.setItem(key, index);
+        savedIndex = index;
       },
     },
   });
@@ -107,6 +133,6 @@ export function createPersistOptions(
       shouldDehydrateQuery: isPersistedQuery,
       shouldDehydrateMutation: () => false,
     },
-    hydrateOptions: { defaultOptions: { deserializeData: decompressData } },
+    hydrateOptions: { defaultOptions: { queries: PERSISTED_QUERY_OPTIONS } },
   };
 }

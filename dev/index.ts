@@ -2,7 +2,9 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createDeviceAdapters } from '@/adapters';
+import { defineBackgroundTask } from '@/adapters/backgroundTask';
 import { createApp } from '@/App';
+import { presentUnseenNotifications } from '@/services/notificationAlerts';
 import { createBrowserAdapters } from './browser';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
@@ -19,3 +21,4 @@ function createDevAdapters() {
 }
 
 registerRootComponent(createApp(createDevAdapters()));
+if (Platform.OS !== 'web') defineBackgroundTask(presentUnseenNotifications);

@@ -19,6 +19,8 @@ function connectQueryManagersToDevice(): void {
     getAdapters().networkMonitor.subscribe(getApiUrl('/health'), setOnline),
   );
   focusManager.setEventListener((setFocused) => {
+    // iOS may render the app in the background, to run the background task.
+    setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) =>
       setFocused(state !== 'background'),
     );

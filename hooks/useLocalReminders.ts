@@ -1,7 +1,7 @@
 import { focusManager, useQueries } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { getAgendaQuery } from '@/services/agenda';
-import { reconcileLocalReminders } from '@/services/localReminders';
+import { reconcileLocalReminders, rescheduleLocalReminders } from '@/services/localReminders';
 import { useNotificationPermission } from '@/services/notificationPermission';
 import { getSessionsQuery } from '@/services/sessions';
 import { applyAgendaChanges, useAgendaQueueStore } from '@/store/agendaQueue';
@@ -19,21 +19,21 @@ export function useLocalReminders(eventIds: string[]): void {
   const schedules = useQueries({ queries: eventIds.map(getSessionsQuery), combine: listData });
   const agendas = useQueries({ queries: eventIds.map(getAgendaQuery), combine: listData });
 
-  const starredSessions = useMemo(
-    () =>
-      eventIds.flatMap((eventId, index) => {
+  useEffect(() => {
+    if (!permission) return;
+    const remindedEventIds = permission === 'granted' ? eventIds : [];
+    const plan = {
+      timeZone,
+      unloadedEventIds: remindedEventIds.filter(
+        (_id, index) => !schedules[index] || !agendas[index],
+      ),
+      starredSessions: remindedEventIds.flatMap((eventId, index) => {
         const starredIds = new Set(applyAgendaChanges(agendas[index] ?? [], eventId, changes));
         return schedules[index]?.filter(({ id }) => starredIds.has(id)) ?? [];
       }),
-    [eventIds, schedules, agendas, changes],
-  );
-
-  useEffect(() => {
-    if (!permission) return;
-    const reconcile = () =>
-      void reconcileLocalReminders(permission === 'granted' ? starredSessions : [], timeZone);
-    reconcile();
+    };
+    void reconcileLocalReminders(plan);
     // Reminders that fired in the background leave room for later ones.
-    return focusManager.subscribe((isFocused) => isFocused && reconcile());
-  }, [permission, starredSessions, timeZone]);
+    return focusManager.subscribe((isFocused) => isFocused && void rescheduleLocalReminders(plan));
+  }, [permission, eventIds, schedules, agendas, changes, timeZone]);
 }

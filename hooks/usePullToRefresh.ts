@@ -3,6 +3,9 @@ import { useState } from 'react';
 import type { RefreshControlProps } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
 
+/** On a failing network the retries outlast any gesture; they continue without the spinner. */
+const MAX_SPINNER_TIME_MS = 8000;
+
 /** Props for a RefreshControl that refetches every query in use. */
 export function usePullToRefresh(): RefreshControlProps {
   const { colors } = useTheme();
@@ -15,7 +18,9 @@ export function usePullToRefresh(): RefreshControlProps {
     progressBackgroundColor: colors.surface,
     async onRefresh() {
       setIsRefreshing(true);
+      const timer = setTimeout(() => setIsRefreshing(false), MAX_SPINNER_TIME_MS);
       await queryClient.refetchQueries({ type: 'active' });
+      clearTimeout(timer);
       setIsRefreshing(false);
     },
   };

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import type { PickerOption } from '@/components/inputs/PickerField';
+import { useEvent } from '@/services/events';
 import { useSessions } from '@/services/sessions';
-import { useDeviceTimeZone } from '@/store/deviceTime';
 import { joinMetadata } from '@/utils/text';
 import { formatDate, formatTime } from '@/utils/time';
 
-/** An event's sessions for a `PickerField`, and a lookup of their titles. Empty until loaded. */
+/** Sessions for a `PickerField`, in the event's zone, and a lookup of titles. Empty until loaded. */
 export function useSessionOptions(eventId: string) {
   const sessions = useSessions(eventId).data;
-  const timeZone = useDeviceTimeZone();
+  const timeZone = useEvent(eventId).data?.timeZone ?? 'UTC';
   return useMemo(() => {
     const options: PickerOption[] = (sessions ?? []).map(({ id, title, startsAt }) => ({
       value: id,

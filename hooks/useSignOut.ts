@@ -1,32 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { getAdapters } from '@/adapters/registry';
 import { requestApi } from '@/api/client';
-import { eraseAccountStorage } from '@/store/accountStorage';
+import { eraseAccountFromDevice } from '@/services/accountErasure';
 import { getAgendaChanges } from '@/store/agendaQueue';
 import { requestConfirmation } from '@/store/confirmation';
-import { clearCredentials, getCredentials, useCredentialsStore } from '@/store/credentials';
+import { getSignedInUserId } from '@/store/credentials';
 import { formatCount } from '@/utils/text';
-
-// Once the server has revoked the token, a 401 can clear the credentials before the erasure starts.
-let previousUserId: string | undefined;
-useCredentialsStore.subscribe((_state, previousState) => {
-  previousUserId = previousState.credentials?.userId ?? previousUserId;
-});
-
-/** Removes the account's credentials, cache, agenda queue, files, images and local reminders. */
-export async function eraseAccountFromDevice(): Promise<void> {
-  const userId = getCredentials()?.userId ?? previousUserId;
-  if (!userId) return;
-  const { fileStore, localNotifier, backgroundTask } = getAdapters();
-  // The credentials go first, which stops every later write for this account.
-  await Promise.all([
-    clearCredentials(),
-    eraseAccountStorage(userId),
-    fileStore.deleteAccountFiles(userId),
-    localNotifier.cancelAll(),
-    backgroundTask.unregister(),
-  ]);
-}
 
 function describeSignOut(): string {
   const message =
@@ -39,9 +17,10 @@ function describeSignOut(): string {
 export function useSignOut() {
   const signOut = useMutation({
     async mutationFn() {
+      const userId = getSignedInUserId();
       // Signing out must work offline. The token is then erased here and expires on the server.
       await requestApi('delete', '/auth/session', { timeout: 5000 }).catch(() => undefined);
-      await eraseAccountFromDevice();
+      await eraseAccountFromDevice(userId);
     },
   });
 

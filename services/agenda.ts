@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { requestApi } from '@/api/client';
 import { applyAgendaChanges, enqueueAgendaChange, useAgendaQueueStore } from '@/store/agendaQueue';
 import { requestNotificationPermission } from './notificationPermission';
+import { PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 /** The ids of the starred sessions as the server last confirmed them. */
 export function getAgendaQuery(eventId: string) {
@@ -15,7 +16,7 @@ export function getAgendaQuery(eventId: string) {
       });
       return agenda.items.map(({ sessionId }) => sessionId);
     },
-    meta: { isPersisted: true },
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 

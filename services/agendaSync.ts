@@ -41,7 +41,7 @@ async function sendAgendaChange(
       path: { sessionId },
       signal,
     });
-    patchQueryData<string[]>(queryClient, getAgendaQuery(eventId).queryKey, (sessionIds) =>
+    patchQueryData(queryClient, getAgendaQuery(eventId).queryKey, (sessionIds) =>
       applyAgendaChanges(sessionIds, eventId, [change]),
     );
   } catch (error) {

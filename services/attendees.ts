@@ -1,13 +1,8 @@
-import {
-  type InfiniteData,
-  type QueryClient,
-  queryOptions,
-  useInfiniteQuery,
-  useQuery,
-} from '@tanstack/react-query';
+import { type QueryClient, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { SEARCH_PAGING_OPTIONS } from './paging';
+import { patchPagedItems } from './queryCache';
 
 type Attendee = ApiSchema<'Attendee'>;
 
@@ -48,18 +43,8 @@ export function patchCachedAttendee(
   eventId: string,
   changes: Pick<Attendee, 'id' | 'connectionStatus' | 'connectionId'>,
 ): void {
-  queryClient.setQueriesData<InfiniteData<ApiSchema<'AttendeePage'>>>(
-    { queryKey: getDirectoryKey(eventId) },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          items: page.items.map((item) =>
-            item.id === changes.id ? { ...item, ...changes } : item,
-          ),
-        })),
-      },
+  patchPagedItems<Attendee>(queryClient, getDirectoryKey(eventId), (attendee) =>
+    attendee.id === changes.id ? { ...attendee, ...changes } : attendee,
   );
   const attendeeQuery = getAttendeeQuery(eventId, changes.id);
   queryClient.setQueryData(

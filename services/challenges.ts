@@ -8,6 +8,7 @@ import {
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { useSocketMessage } from '@/context/RealtimeContext';
+import { PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 /** The prefix of every query that a challenge edit, a credit or a new threshold affects. */
 const getChallengeDataKey = (eventId: string) => ['event', eventId, 'challenges'];
@@ -20,7 +21,7 @@ export function getChallengesQuery(eventId: string) {
         .items,
     // Attending one of several required sessions sends no message.
     staleTime: 0,
-    meta: { isPersisted: true },
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 
@@ -37,7 +38,7 @@ export function usePoints(eventId: string) {
     queryKey: [...getChallengeDataKey(eventId), 'points'],
     queryFn: ({ signal }) =>
       requestApi('get', '/events/{eventId}/points', { path: { eventId }, signal }),
-    meta: { isPersisted: true },
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 

@@ -1,7 +1,8 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
-import { CURSOR_PAGINATION, getPostsQueryKey, type Post } from './posts';
+import { PAGING_OPTIONS } from './paging';
+import { getPostsQueryKey, type Post } from './posts';
 
 function getCommentsQueryKey(eventId: string, pageId: string) {
   return [...getPostsQueryKey(eventId), 'comments', pageId];
@@ -13,7 +14,7 @@ function convertToPost(comment: ApiSchema<'Comment'>): Post {
 
 export function useComments(eventId: string, pageId: string) {
   return useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+    ...PAGING_OPTIONS,
     queryKey: getCommentsQueryKey(eventId, pageId),
     queryFn: ({ pageParam: cursor, signal }) =>
       requestApi('get', '/pages/{pageId}/comments', {

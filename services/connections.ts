@@ -12,7 +12,7 @@ import { useSocketMessage } from '@/context/RealtimeContext';
 import { playHaptic } from '@/utils/haptics';
 import { patchCachedAttendee } from './attendees';
 import { getChallengesQuery } from './challenges';
-import { patchQueryData } from './patchQueryData';
+import { patchQueryData, PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 type Attendee = ApiSchema<'Attendee'>;
 type Connection = ApiSchema<'Connection'>;
@@ -26,7 +26,7 @@ function getConnectionsQuery(eventId: string) {
     queryFn: async ({ signal }) =>
       (await requestApi('get', '/events/{eventId}/connections', { path: { eventId }, signal }))
         .items,
-    meta: { isPersisted: true },
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 

@@ -9,7 +9,7 @@ import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { useSocketMessage } from '@/context/RealtimeContext';
 import { removeById, upsertById } from '@/utils/collections';
-import { patchQueryData } from './patchQueryData';
+import { patchQueryData, PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 type Drawing = ApiSchema<'Drawing'>;
 
@@ -18,7 +18,7 @@ function getDrawingsQuery(eventId: string) {
     queryKey: ['event', eventId, 'drawings'],
     queryFn: async ({ signal }) =>
       (await requestApi('get', '/events/{eventId}/drawings', { path: { eventId }, signal })).items,
-    meta: { isPersisted: true },
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 

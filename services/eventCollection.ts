@@ -8,7 +8,7 @@ import {
 import type { SocketMessages } from '@/api/types';
 import { removeById, upsertById } from '@/utils/collections';
 import { MINUTE_MS } from '@/utils/time';
-import { patchQueryData } from './queryCache';
+import { patchQueryData, PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 /** Socket messages keep these lists current, so a return to the foreground rarely needs a request. */
 const STALE_TIME_MS = 5 * MINUTE_MS;
@@ -53,7 +53,7 @@ export function defineEventCollection<Item extends { id: string; eventId: string
       queryKey: getCollectionKey(eventId, name),
       queryFn: async ({ signal }) => (await listItems(eventId, signal)).items,
       staleTime: STALE_TIME_MS,
-      meta: { isPersisted: true },
+      ...PERSISTED_QUERY_OPTIONS,
     });
 
   /** Merges `item` into its cached copy, since a socket message lacks the fields that only staff get. */

@@ -10,17 +10,18 @@ import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { useRealtimeClient, useSocketMessage } from '@/context/RealtimeContext';
 import { removeById, upsertById } from '@/utils/collections';
+import { patchQueryData, PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 type Event = ApiSchema<'Event'>;
 
 export const eventsQuery = queryOptions({
   queryKey: ['events'],
   queryFn: async ({ signal }) => (await requestApi('get', '/events', { signal })).items,
-  meta: { isPersisted: true },
+  ...PERSISTED_QUERY_OPTIONS,
 });
 
 function updateCachedEvents(queryClient: QueryClient, update: (events: Event[]) => Event[]) {
-  queryClient.setQueryData(eventsQuery.queryKey, (events) => events && update(events));
+  patchQueryData(queryClient, eventsQuery.queryKey, update);
 }
 
 function patchCachedEvent(queryClient: QueryClient, eventId: string, changes: Partial<Event>) {
@@ -29,11 +30,8 @@ function patchCachedEvent(queryClient: QueryClient, eventId: string, changes: Pa
   );
 }
 
-async function storeEvent(queryClient: QueryClient, event: Event) {
-  // A list request that started before the write would overwrite the event with older data.
-  await queryClient.cancelQueries(eventsQuery);
+function storeEvent(queryClient: QueryClient, event: Event) {
   updateCachedEvents(queryClient, (events) => upsertById(events, [event]));
-  void queryClient.invalidateQueries(eventsQuery);
 }
 
 export function useEvents() {

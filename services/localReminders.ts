@@ -13,7 +13,17 @@ const REMINDER_LEAD_MS = 10 * MINUTE_MS;
 /** iOS keeps only the 64 soonest local notifications. */
 const MAX_SCHEDULED_COUNT = 60;
 
+interface ReminderPlan {
+  starredSessions: Session[];
+  /** Events whose schedule or agenda has not loaded. Their reminders are left as they are. */
+  unloadedEventIds: string[];
+  timeZone: string;
+}
+
 let lastReconciliation = Promise.resolve();
+
+/** The reminders that were handed to the OS since the app last came to the foreground. */
+const recentlyScheduledIds = new Set<string>();
 
 function createReminder(session: Session, timeZone: string) {
   const { id, eventId, title, startsAt } = session;
@@ -28,8 +38,7 @@ function createReminder(session: Session, timeZone: string) {
 
 async function applyReminders(
   userId: string,
-  starredSessions: Session[],
-  timeZone: string,
+  { starredSessions, unloadedEventIds, timeZone }: ReminderPlan,
 ): Promise<void> {
   const { localNotifier } = getAdapters();
   const scheduledItems = await localNotifier.listScheduled();
@@ -39,7 +48,8 @@ async function applyReminders(
     .slice(0, MAX_SCHEDULED_COUNT)
     .map((session) => createReminder(session, timeZone));
 
-  for (const { id } of scheduledItems) {
+  for (const { id, target } of scheduledItems) {
+    if (unloadedEventIds.includes(target.eventId)) continue;
     if (reminders.some(({ notification }) => notification.id === id)) continue;
     await localNotifier.cancel(id);
     updateRecordedReminders([], [id]);
@@ -48,10 +58,11 @@ async function applyReminders(
     if (getCredentials()?.userId !== userId) return;
     const { id, title, body } = notification;
     if (fireAtMs > Date.now()) {
-      const isCurrent = scheduledItems.some(
-        (item) => item.id === id && item.title === title && item.body === body,
-      );
+      const isCurrent =
+        recentlyScheduledIds.has(id) &&
+        scheduledItems.some((item) => item.id === id && item.title === title && item.body === body);
       if (!isCurrent) await localNotifier.schedule(notification, fireAtMs);
+      recentlyScheduledIds.add(id);
       if (!isReminderRecorded(id)) updateRecordedReminders([id]);
     } else if (!isReminderRecorded(id)) {
       // Starred less than 10 minutes ahead. Recorded first: the server's reminder is on its way.
@@ -62,14 +73,20 @@ async function applyReminders(
 }
 
 /** Makes the phone's scheduled reminders match the agenda. Calls run one after another. */
-export function reconcileLocalReminders(
-  starredSessions: Session[],
-  timeZone: string,
-): Promise<void> {
+export function reconcileLocalReminders(plan: ReminderPlan): Promise<void> {
   const userId = getCredentials()?.userId ?? '';
   // After a failure the reminder stays unrecorded, so the server's reminder shows instead.
   lastReconciliation = lastReconciliation
-    .then(() => applyReminders(userId, starredSessions, timeZone))
+    .then(() => applyReminders(userId, plan))
     .catch((error: unknown) => console.warn('Local reminder reconciliation failed', error));
   return lastReconciliation;
+}
+
+/**
+ * Also schedules every reminder anew. Android still lists an alarm that a force stop has removed,
+ * and an alarm that was set before the member allowed exact alarms stays inexact.
+ */
+export function rescheduleLocalReminders(plan: ReminderPlan): Promise<void> {
+  recentlyScheduledIds.clear();
+  return reconcileLocalReminders(plan);
 }

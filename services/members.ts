@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
-  type InfiniteData,
   type QueryClient,
   queryOptions,
   useInfiniteQuery,
@@ -9,8 +8,9 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { requestApi } from '@/api/client';
-import type { ApiResponse, ApiSchema } from '@/api/types';
+import type { ApiSchema } from '@/api/types';
 import { SEARCH_PAGING_OPTIONS } from './paging';
+import { patchPagedItems, patchQueryData } from './queryCache';
 
 const OVERVIEW_POLL_INTERVAL_MS = 3000;
 
@@ -74,18 +74,8 @@ export function storeMemberRegistration(
 ): void {
   const updateMember = (member: ApiSchema<'EventMember'>) =>
     member.registration.id === registration.id ? { ...member, registration } : member;
-  queryClient.setQueryData(
-    getMemberQuery(registration.id).queryKey,
-    (member) => member && updateMember(member),
-  );
-  queryClient.setQueriesData<InfiniteData<ApiResponse<'listEventMembers'>>>(
-    { queryKey: MEMBER_LISTS_KEY },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: page.items.map(updateMember) })),
-      },
-  );
+  patchQueryData(queryClient, getMemberQuery(registration.id).queryKey, updateMember);
+  patchPagedItems(queryClient, MEMBER_LISTS_KEY, updateMember);
 }
 
 function useRegistrationMutation<Variables = void>(

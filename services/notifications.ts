@@ -10,7 +10,7 @@ import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { recordNotificationSeen } from '@/store/notificationHistory';
 import { removeById } from '@/utils/collections';
-import { patchQueryData } from './queryCache';
+import { patchQueryData, PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 type Notification = ApiSchema<'Notification'>;
 type Feed = InfiniteData<ApiSchema<'NotificationFeed'>>;
@@ -43,7 +43,7 @@ export function useNotificationFeed(eventId: string) {
     initialPageParam: '',
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: selectFeed,
-    meta: { isPersisted: true },
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 

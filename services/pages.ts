@@ -47,7 +47,7 @@ export function useSwapPages(eventId: string) {
       return pageIds;
     },
     onSuccess: (pageIds) =>
-      patchQueryData<Page[]>(queryClient, queryKey, (pages) =>
+      patchQueryData(queryClient, queryKey, (pages) =>
         pages
           .map((page) =>
             pageIds.includes(page.id) ? { ...page, sortOrder: pageIds.indexOf(page.id) } : page,

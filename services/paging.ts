@@ -1,8 +1,10 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { CURSOR_PAGINATION } from './posts';
 
-/** Infinite-query options for a searchable list that the API pages with `nextCursor`. */
-export const SEARCH_PAGING_OPTIONS = {
-  ...CURSOR_PAGINATION,
-  placeholderData: keepPreviousData,
+/** Infinite-query options for a list that the API pages with `nextCursor`. */
+export const PAGING_OPTIONS = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: { nextCursor?: string }) => page.nextCursor,
 };
+
+/** Keeps the previous search's results on screen while the next ones load. */
+export const SEARCH_PAGING_OPTIONS = { ...PAGING_OPTIONS, placeholderData: keepPreviousData };

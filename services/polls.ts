@@ -10,7 +10,7 @@ import { hasErrorCode } from '@/api/requestError';
 import type { ApiBody, ApiSchema, SocketMessages } from '@/api/types';
 import { useChannel, useSocketMessage } from '@/context/RealtimeContext';
 import { compareStrings, removeById, upsertById } from '@/utils/collections';
-import { patchQueryData } from './patchQueryData';
+import { patchQueryData } from './queryCache';
 
 type Poll = ApiSchema<'Poll'>;
 /** A socket message has no `votedOptionIndex`. */

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
+import { PAGING_OPTIONS } from './paging';
 
 const QUEUE_REFETCH_INTERVAL_MS = 15_000;
 
@@ -17,14 +18,9 @@ export function getPostsQueryKey(eventId: string) {
   return ['event', eventId, 'posts'];
 }
 
-export const CURSOR_PAGINATION = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: (page: { nextCursor?: string }) => page.nextCursor,
-};
-
 export function useModerationQueue(eventId: string, filter: ModerationFilter) {
   return useInfiniteQuery({
-    ...CURSOR_PAGINATION,
+    ...PAGING_OPTIONS,
     queryKey: [...getPostsQueryKey(eventId), 'queue', filter],
     queryFn: ({ pageParam: cursor, signal }) =>
       requestApi('get', '/events/{eventId}/moderation-queue', {

@@ -2,11 +2,12 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/r
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { getDeviceTimeZone } from '@/store/deviceTime';
+import { patchQueryData, PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 const profileQuery = queryOptions({
   queryKey: ['profile'],
   queryFn: ({ signal }) => requestApi('get', '/me', { signal }),
-  meta: { isPersisted: true },
+  ...PERSISTED_QUERY_OPTIONS,
 });
 
 export function useProfile() {
@@ -22,7 +23,7 @@ export function useSaveProfile() {
   return useMutation({
     mutationFn: (input: ApiSchema<'ProfileInput'>) =>
       requestApi('put', '/me', { body: { ...input, timeZone: getDeviceTimeZone() } }),
-    onSuccess: (profile) => queryClient.setQueryData(profileQuery.queryKey, profile),
+    onSuccess: (profile) => patchQueryData(queryClient, profileQuery.queryKey, () => profile),
     meta: { hasInlineError: true },
   });
 }

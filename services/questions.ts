@@ -3,11 +3,13 @@ import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { useChannel, useSocketMessage } from '@/context/RealtimeContext';
 import { compareStrings, removeById } from '@/utils/collections';
-import { patchQueryData } from './patchQueryData';
 import { getPostsQueryKey } from './posts';
+import { patchQueryData } from './queryCache';
 
 type Question = ApiSchema<'Question'>;
 type SessionReference = Pick<ApiSchema<'Session'>, 'id' | 'eventId'>;
+
+const STATUS_RANKS = { open: 0, answered: 1, hidden: 2 };
 
 function getQuestionsQuery({ id: sessionId, eventId }: SessionReference) {
   return queryOptions({
@@ -20,10 +22,9 @@ function getQuestionsQuery({ id: sessionId, eventId }: SessionReference) {
 
 /** Open questions first, then answered, then hidden; within each, by upvotes and then by age. */
 function sortQuestions(questions: Question[]): Question[] {
-  const getRank = ({ status }: Question) => ['open', 'answered', 'hidden'].indexOf(status);
   return [...questions].sort(
     (left, right) =>
-      getRank(left) - getRank(right) ||
+      STATUS_RANKS[left.status] - STATUS_RANKS[right.status] ||
       right.upvotes - left.upvotes ||
       compareStrings(left.createdAt, right.createdAt),
   );
@@ -31,8 +32,9 @@ function sortQuestions(questions: Question[]): Question[] {
 
 /** Snapshots and responses can arrive out of order, so an older revision is ignored. */
 function mergeStates(questions: Question[], states: ApiSchema<'QuestionState'>[]): Question[] {
+  const statesById = new Map(states.map((state) => [state.id, state]));
   return questions.map((question) => {
-    const state = states.find(({ id }) => id === question.id);
+    const state = statesById.get(question.id);
     return state && state.revision >= question.revision ? { ...question, ...state } : question;
   });
 }

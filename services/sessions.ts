@@ -10,6 +10,7 @@ import type { ApiSchema } from '@/api/types';
 import { useSocketMessage } from '@/context/RealtimeContext';
 import { removeById, upsertById } from '@/utils/collections';
 import { compareSessions } from '@/utils/schedule';
+import { patchQueryData, PERSISTED_QUERY_OPTIONS } from './queryCache';
 import { compareSpeakers, getSpeakersQuery } from './speakers';
 
 /** Query keys of an event's data start with `['event', eventId]`. */
@@ -18,7 +19,7 @@ export function getSessionsQuery(eventId: string) {
     queryKey: ['event', eventId, 'sessions'],
     queryFn: async ({ signal }) =>
       (await requestApi('get', '/events/{eventId}/sessions', { path: { eventId }, signal })).items,
-    meta: { isPersisted: true },
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 
@@ -78,27 +79,16 @@ export function useDeleteSession(eventId: string) {
 export function useScheduleUpdates(): void {
   const queryClient = useQueryClient();
   useSocketMessage('schedule.update', ({ eventId, changes }) => {
-    const sessionsQuery = getSessionsQuery(eventId);
-    // A response in flight may predate the edit, and would overwrite the patch.
-    if (!changes || queryClient.isFetching(sessionsQuery) > 0) {
-      void refetchSchedule(queryClient, eventId);
-      return;
-    }
-    queryClient.setQueryData(
-      sessionsQuery.queryKey,
-      (sessions) =>
-        sessions &&
-        removeById(upsertById(sessions, changes.sessions), changes.deletedSessionIds).sort(
-          compareSessions,
-        ),
+    if (!changes) return void refetchSchedule(queryClient, eventId);
+    patchQueryData(queryClient, getSessionsQuery(eventId).queryKey, (sessions) =>
+      removeById(upsertById(sessions, changes.sessions), changes.deletedSessionIds).sort(
+        compareSessions,
+      ),
     );
-    queryClient.setQueryData(
-      getSpeakersQuery(eventId).queryKey,
-      (speakers) =>
-        speakers &&
-        removeById(upsertById(speakers, changes.speakers), changes.deletedSpeakerIds).sort(
-          compareSpeakers,
-        ),
+    patchQueryData(queryClient, getSpeakersQuery(eventId).queryKey, (speakers) =>
+      removeById(upsertById(speakers, changes.speakers), changes.deletedSpeakerIds).sort(
+        compareSpeakers,
+      ),
     );
   });
 }

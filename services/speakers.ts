@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { compareStrings } from '@/utils/collections';
+import { PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 type Speaker = ApiSchema<'Speaker'>;
 
@@ -18,7 +19,7 @@ export function getSpeakersQuery(eventId: string) {
     queryKey: ['event', eventId, 'speakers'],
     queryFn: async ({ signal }) =>
       (await requestApi('get', '/events/{eventId}/speakers', { path: { eventId }, signal })).items,
-    meta: { isPersisted: true },
+    ...PERSISTED_QUERY_OPTIONS,
   });
 }
 

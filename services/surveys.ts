@@ -3,7 +3,7 @@ import { requestApi } from '@/api/client';
 import { hasErrorCode } from '@/api/requestError';
 import type { ApiSchema } from '@/api/types';
 import { removeById, upsertById } from '@/utils/collections';
-import { patchQueryData } from './patchQueryData';
+import { patchQueryData } from './queryCache';
 
 type Survey = ApiSchema<'Survey'>;
 
@@ -12,6 +12,8 @@ function getSurveysQuery(eventId: string) {
     queryKey: ['event', eventId, 'surveys'],
     queryFn: async ({ signal }) =>
       (await requestApi('get', '/events/{eventId}/surveys', { path: { eventId }, signal })).items,
+    // No socket message reports a new survey or response.
+    staleTime: 0,
   });
 }
 

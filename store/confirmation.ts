@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export interface Confirmation {
@@ -23,6 +24,8 @@ export function resolveConfirmation(isConfirmed: boolean): void {
 /** Shows the confirmation dialog and resolves to the member's answer. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   resolveConfirmation(false);
+  // The dialog is centred on the screen, where the keyboard would cover its buttons.
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     useConfirmationStore.setState({ pending: { ...confirmation, resolve } });
   });

@@ -25,6 +25,12 @@ export function getCredentials(): Credentials | null {
   return useCredentialsStore.getState().credentials;
 }
 
+export function getSignedInUserId(): string {
+  const credentials = getCredentials();
+  if (!credentials) throw new Error('getSignedInUserId was called with no credentials');
+  return credentials.userId;
+}
+
 /**
  * Loads the stored token, even an expired one: only the server's 401 signs a member out. Rejects
  * when secure storage cannot be read, and leaves the token in place for the next attempt.

@@ -32,6 +32,18 @@ describe('the local notifier', () => {
     expect(await deviceLocalNotifier.requestPermission()).toBe('denied');
   });
 
+  it('may prompt again on a phone that was restored from a backup', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false });
+    await deviceLocalNotifier.requestPermission();
+
+    Notifications.getPermissionsAsync.mockResolvedValue({
+      status: 'undetermined',
+      canAskAgain: true,
+    });
+
+    expect(await deviceLocalNotifier.getPermission()).toBe('undetermined');
+  });
+
   it('schedules by date under a stable identifier', async () => {
     await deviceLocalNotifier.schedule(
       { id: 'reminder.1', title: 'Keynote', body: '', target: {} },

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { ANNOUNCEMENT, PAGES, SPONSOR } from '@/dev/fixtures/content';
@@ -70,11 +69,11 @@ describe('a cold start with no network', () => {
   });
 
   it("restores 1,500 sessions within Android's storage limits", async () => {
-    // Random descriptions barely compress, so the snapshot exceeds one row and has to be split.
+    // With these descriptions the schedule exceeds one row and has to be split.
     const items = Array.from({ length: 1500 }, (_, index) =>
       createSessionFixture({
         title: `Workshop ${index}`,
-        description: randomBytes(1200).toString('base64'),
+        description: 'x'.repeat(1600),
       }),
     );
     await loadAndClose({ fixtures: { listSessions: { items } } });
@@ -94,7 +93,7 @@ describe('a cold start with no network', () => {
   it('loads from the server when the stored cache is corrupt', async () => {
     await loadAndClose();
     await AsyncStorage.setItem(
-      (await listAccountKeys()).find((key) => key.endsWith('queryCache.0')),
+      (await listAccountKeys()).find((key) => key.endsWith('queryIndex.0')),
       '{"trunc',
     );
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});
@@ -209,7 +208,7 @@ describe('signing out', () => {
 
   it('erases the cache, files and reminders', async () => {
     const { adapters } = await renderScreen('Settings');
-    await adapters.localNotifier.schedule({ id: 'reminder' }, Infinity);
+    await adapters.localNotifier.schedule({ id: 'reminder', target: {} }, Infinity);
     await waitFor(() => expect(adapters.fileStore.uriByPath.size).toBe(1));
     expect(await listAccountKeys()).not.toEqual([]);
 

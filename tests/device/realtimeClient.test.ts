@@ -69,3 +69,28 @@ it('does not reconnect after it is stopped', async () => {
 
   expect(socket.connected).toBe(false);
 });
+
+it('makes one connection attempt at a time', () => {
+  const socket = new ScriptedSocket();
+  socket.connect = jest.fn();
+  const client = new RealtimeClient(socket, {});
+
+  client.start();
+  client.start();
+
+  expect(socket.connect).toHaveBeenCalledTimes(1);
+});
+
+it('leaves a connection attempt running when an earlier join times out', async () => {
+  const { socket, client } = startClient();
+  let rejectJoin;
+  socket.timeout = () => ({ emitWithAck: () => new Promise((_, reject) => (rejectJoin = reject)) });
+  client.subscribe({ channel: CHANNEL });
+  socket.disconnect();
+  jest.spyOn(socket, 'disconnect');
+
+  rejectJoin(new Error('operation has timed out'));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(socket.disconnect).not.toHaveBeenCalled();
+});
