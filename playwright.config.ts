@@ -4,15 +4,6 @@ import which from 'which';
 const API_PORT = process.env.E2E_API_PORT ?? '4001';
 const APP_PORT = process.env.E2E_APP_PORT ?? '8082';
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
-
-const SCREENSHOT_PROFILES = {
-  light: { colorScheme: 'light' },
-  dark: { colorScheme: 'dark' },
-  narrow: { viewport: { width: 320, height: 568 } },
-  tablet: { viewport: { width: 820, height: 1180 } },
-} as const;
-
 function findChromium(): string {
   const executablePath = [
     process.env.CHROMIUM_PATH,
@@ -29,8 +20,7 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: 'e2e',
-  // The journeys share one server, and some of them shift its clock.
-  workers: 1,
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: !!process.env.CI,
@@ -39,7 +29,7 @@ export default defineConfig({
   metadata: { apiPort: API_PORT },
   use: {
     baseURL: `http://localhost:${APP_PORT}`,
-    viewport: PHONE_VIEWPORT,
+    viewport: { width: 390, height: 844 },
     timezoneId: 'America/Chicago',
     locale: 'en-US',
     actionTimeout: 15_000,
@@ -47,12 +37,10 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'journeys', testMatch: '*.journey.ts' },
-    ...Object.entries(SCREENSHOT_PROFILES).map(([name, use]) => ({
-      name: `screenshots-${name}`,
-      testMatch: '*.screens.ts',
-      use,
-    })),
+    // The journeys share one server, and some of them shift its clock.
+    { name: 'journeys', testMatch: '*.journey.ts', workers: 1 },
+    { name: 'screenshots-profiles', testMatch: 'profiles.screens.ts', fullyParallel: true },
+    { name: 'screenshots-states', testMatch: 'states.screens.ts', fullyParallel: true },
   ],
   webServer: [
     {

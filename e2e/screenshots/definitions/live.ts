@@ -1,5 +1,4 @@
-import { expect, fillField, pressControl } from '../support/app';
-import { defineScreenshots } from '../support/screenshots';
+import { expect, fillField, pressControl } from '../../support/app';
 
 async function getLiveSessionParams({ list }) {
   const sessions = await list('sessions');
@@ -19,7 +18,7 @@ const openPollsTab = (page) => pressControl(page, /^Polls/, 'tab');
 const liveSession = { screen: 'SessionDetail', getParams: getLiveSessionParams };
 const virtualRoom = { screen: 'VirtualRoom', getParams: getLiveSessionParams, login: 'jose' };
 
-defineScreenshots([
+export const liveDefinitions = [
   { name: 'session-questions', ...liveSession },
   {
     name: 'session-polls',
@@ -30,11 +29,19 @@ defineScreenshots([
       await pressControl(page, /^The first month/, 'radio');
     },
   },
-  { name: 'session-feedback', ...liveSession, interact: (page) => pressControl(page, 'Feedback', 'tab') },
+  {
+    name: 'session-feedback',
+    ...liveSession,
+    interact: (page) => pressControl(page, 'Feedback', 'tab'),
+  },
   {
     name: 'session-post-menu',
     ...liveSession,
-    interact: (page) => page.getByRole('button', { name: /^Options for/ }).first().click(),
+    interact: (page) =>
+      page
+        .getByRole('button', { name: /^Options for/ })
+        .first()
+        .click(),
   },
   {
     name: 'session-before-join',
@@ -48,7 +55,10 @@ defineScreenshots([
     name: 'virtual-room-offline',
     ...virtualRoom,
     async interact(page) {
-      await page.getByRole('checkbox', { name: /^Upvote/ }).first().waitFor();
+      await page
+        .getByRole('checkbox', { name: /^Upvote/ })
+        .first()
+        .waitFor();
       await page.context().setOffline(true);
     },
   },
@@ -56,7 +66,10 @@ defineScreenshots([
     name: 'virtual-room-collapsed',
     ...virtualRoom,
     async interact(page) {
-      await page.getByRole('checkbox', { name: /^Upvote/ }).first().waitFor();
+      await page
+        .getByRole('checkbox', { name: /^Upvote/ })
+        .first()
+        .waitFor();
       const tabs = page.getByRole('tablist', { name: 'Take part' });
       await expect(page.getByLabel('Ask a question')).toBeInViewport({ ratio: 1 });
       // Hovering waits for the sheet to stop moving.
@@ -105,8 +118,23 @@ defineScreenshots([
   },
   { name: 'console-polls', login: 'theo', screen: 'ConsolePolls' },
   { name: 'console-poll-form', login: 'theo', screen: 'PollForm', getParams: getLiveSessionParams },
-  { name: 'console-poll-results', login: 'theo', screen: 'PollResults', getParams: getLivePollParams },
+  {
+    name: 'console-poll-results',
+    login: 'theo',
+    screen: 'PollResults',
+    getParams: getLivePollParams,
+  },
   { name: 'console-surveys', login: 'theo', screen: 'ConsoleSurveys' },
-  { name: 'console-survey-form', login: 'theo', screen: 'SurveyForm', getParams: createSurveyParamsGetter(1) },
-  { name: 'console-survey-results', login: 'theo', screen: 'SurveyResults', getParams: createSurveyParamsGetter(0) },
-]);
+  {
+    name: 'console-survey-form',
+    login: 'theo',
+    screen: 'SurveyForm',
+    getParams: createSurveyParamsGetter(1),
+  },
+  {
+    name: 'console-survey-results',
+    login: 'theo',
+    screen: 'SurveyResults',
+    getParams: createSurveyParamsGetter(0),
+  },
+];

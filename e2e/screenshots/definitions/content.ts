@@ -1,16 +1,19 @@
-import { fillField, pressControl } from '../support/app';
-import { defineScreenshots } from '../support/screenshots';
+import { fillField, pressControl } from '../../support/app';
 
 const selectTab = (name) => (page) => pressControl(page, name, 'tab');
 
-const findPage = (title) => async ({ list }) => {
-  const { id, kind } = (await list('pages')).find((page) => page.title === title);
-  return { pageId: id, kind };
-};
+const findPage =
+  (title) =>
+  async ({ list }) => {
+    const { id, kind } = (await list('pages')).find((page) => page.title === title);
+    return { pageId: id, kind };
+  };
 
-const findFirst = (collection, parameterName) => async ({ list }) => ({ [parameterName]: (await list(collection))[0].id });
+const findFirst =
+  (collection, parameterName) =>
+  async ({ list }) => ({ [parameterName]: (await list(collection))[0].id });
 
-defineScreenshots([
+export const contentDefinitions = [
   { name: 'notifications', screen: 'Notifications' },
   { name: 'announcements', screen: 'Notifications', getParams: () => ({ tab: 'announcements' }) },
   { name: 'home-announcement', login: 'theo', tab: 'Home' },
@@ -24,16 +27,29 @@ defineScreenshots([
     },
   },
   { name: 'sponsors', screen: 'Sponsors' },
-  { name: 'sponsor-detail', screen: 'SponsorDetail', getParams: findFirst('sponsors', 'sponsorId') },
+  {
+    name: 'sponsor-detail',
+    screen: 'SponsorDetail',
+    getParams: findFirst('sponsors', 'sponsorId'),
+  },
   { name: 'pages', screen: 'Pages' },
   { name: 'documents', screen: 'Pages', interact: selectTab('Documents') },
-  { name: 'page-detail', screen: 'PageDetail', getParams: findPage('Welcome from the Grand President') },
+  {
+    name: 'page-detail',
+    screen: 'PageDetail',
+    getParams: findPage('Welcome from the Grand President'),
+  },
   { name: 'page-detail-table', screen: 'PageDetail', getParams: findPage('How voting works') },
   { name: 'maps', screen: 'Maps' },
-  { name: 'map-zoom', screen: 'PageImage', getParams: findPage('Second floor'), interact: async (page) => {
-    await page.getByRole('img', { name: 'Second floor' }).first().waitFor();
-    await pressControl(page, 'Zoom in');
-  } },
+  {
+    name: 'map-zoom',
+    screen: 'PageImage',
+    getParams: findPage('Second floor'),
+    interact: async (page) => {
+      await page.getByRole('img', { name: 'Second floor' }).first().waitFor();
+      await pressControl(page, 'Zoom in');
+    },
+  },
   { name: 'attire', screen: 'Guides' },
   { name: 'local-guides', screen: 'Guides', interact: selectTab('Nearby') },
   {
@@ -46,9 +62,9 @@ defineScreenshots([
     },
   },
   { name: 'console-announcements', login: 'theo', screen: 'ConsoleAnnouncements' },
-  { name: 'announcement-form', login: 'theo', screen: 'AnnouncementForm' },
+  { name: 'console-announcement-form', login: 'theo', screen: 'AnnouncementForm' },
   {
-    name: 'announcement-preview',
+    name: 'console-announcement-preview',
     login: 'theo',
     screen: 'AnnouncementForm',
     async interact(page) {
@@ -58,9 +74,25 @@ defineScreenshots([
     },
   },
   { name: 'console-sponsors', login: 'theo', screen: 'ConsoleSponsors' },
-  { name: 'sponsor-form', login: 'theo', screen: 'SponsorForm', getParams: findFirst('sponsors', 'sponsorId') },
+  {
+    name: 'console-sponsor-form',
+    login: 'theo',
+    screen: 'SponsorForm',
+    getParams: findFirst('sponsors', 'sponsorId'),
+  },
   { name: 'console-pages', login: 'theo', screen: 'ConsolePages' },
-  { name: 'page-form', login: 'theo', screen: 'PageForm', getParams: findPage('How voting works'), interact: selectTab('Preview') },
+  {
+    name: 'console-page-form',
+    login: 'theo',
+    screen: 'PageForm',
+    getParams: findPage('How voting works'),
+    interact: selectTab('Preview'),
+  },
   { name: 'console-documents', login: 'theo', screen: 'ConsoleDocuments' },
-  { name: 'document-form', login: 'theo', screen: 'DocumentForm', getParams: findFirst('documents', 'documentId') },
-]);
+  {
+    name: 'console-document-form',
+    login: 'theo',
+    screen: 'DocumentForm',
+    getParams: findFirst('documents', 'documentId'),
+  },
+];

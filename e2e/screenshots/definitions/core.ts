@@ -1,5 +1,5 @@
-import { chooseFile, fillField, pressControl } from '../support/app';
-import { defineScreenshots } from '../support/screenshots';
+import { chooseFile, fillField, pressControl } from '../../support/app';
+import { NEW_MEMBER } from '../support/screenDefinition';
 
 async function getFirstSpeakerParams({ list }) {
   return { speakerId: (await list('speakers'))[0].id };
@@ -9,10 +9,11 @@ async function getBanquetParams({ list }) {
   return { sessionId: (await list('sessions')).find(({ title }) => title.includes('Banquet')).id };
 }
 
-defineScreenshots([
+export const coreDefinitions = [
   { name: 'sign-in', login: null },
   { name: 'profile-setup', login: 'sam' },
-  { name: 'event-list' },
+  { name: 'event-list', screen: 'EventList' },
+  { name: 'event-list-new-member', login: NEW_MEMBER },
   {
     name: 'join-event',
     screen: 'JoinEvent',
@@ -24,7 +25,11 @@ defineScreenshots([
   { name: 'event-home', tab: 'Home' },
   { name: 'event-home-remote', login: 'jose', tab: 'Home' },
   { name: 'schedule', tab: 'Schedule' },
-  { name: 'schedule-search', tab: 'Schedule', interact: (page) => fillField(page, 'Search sessions or speakers', 'keynote') },
+  {
+    name: 'schedule-search',
+    tab: 'Schedule',
+    interact: (page) => fillField(page, 'Search sessions or speakers', 'keynote'),
+  },
   { name: 'session-detail', screen: 'SessionDetail', getParams: getBanquetParams },
   { name: 'agenda', screen: 'Agenda' },
   { name: 'speakers', screen: 'Speakers' },
@@ -32,13 +37,31 @@ defineScreenshots([
   { name: 'me', tab: 'Me' },
   { name: 'account', screen: 'Account' },
   { name: 'profile-edit', screen: 'ProfileEdit' },
-  { name: 'profile-link-menu', screen: 'ProfileEdit', interact: (page) => pressControl(page, 'Add a link') },
+  {
+    name: 'profile-link-menu',
+    screen: 'ProfileEdit',
+    interact: (page) => pressControl(page, 'Add a link'),
+  },
   { name: 'settings', screen: 'Settings' },
-  { name: 'sign-out-dialog', screen: 'Settings', interact: (page) => pressControl(page, 'Sign out') },
+  {
+    name: 'sign-out-dialog',
+    screen: 'Settings',
+    interact: (page) => pressControl(page, 'Sign out'),
+  },
   { name: 'console-event-form', login: 'theo', screen: 'EventForm' },
   { name: 'console-sessions', login: 'theo', screen: 'ConsoleSessions' },
-  { name: 'console-session-form', login: 'theo', screen: 'SessionForm', getParams: getBanquetParams },
-  { name: 'console-speaker-picker', login: 'theo', screen: 'SessionForm', interact: (page) => pressControl(page, 'Speakers: Choose') },
+  {
+    name: 'console-session-form',
+    login: 'theo',
+    screen: 'SessionForm',
+    getParams: getBanquetParams,
+  },
+  {
+    name: 'console-speaker-picker',
+    login: 'theo',
+    screen: 'SessionForm',
+    interact: (page) => pressControl(page, 'Speakers: Choose'),
+  },
   { name: 'console-import', login: 'theo', screen: 'ScheduleImport' },
   {
     name: 'console-import-preview',
@@ -53,7 +76,16 @@ defineScreenshots([
   },
   { name: 'console-print', login: 'theo', screen: 'ConsolePrint' },
   { name: 'console-exports', login: 'theo', screen: 'ConsoleExports' },
-  { name: 'delete-account-dialog', screen: 'ProfileEdit', interact: (page) => pressControl(page, 'Delete my account') },
+  {
+    name: 'delete-account-dialog',
+    screen: 'ProfileEdit',
+    interact: (page) => pressControl(page, 'Delete my account'),
+  },
   { name: 'console-speakers', login: 'theo', screen: 'ConsoleSpeakers' },
-  { name: 'console-speaker-form', login: 'theo', screen: 'SpeakerForm', getParams: getFirstSpeakerParams },
-]);
+  {
+    name: 'console-speaker-form',
+    login: 'theo',
+    screen: 'SpeakerForm',
+    getParams: getFirstSpeakerParams,
+  },
+];
