@@ -1,8 +1,6 @@
 import type { ApiSchema } from '@/api/types';
-import { CardList } from '@/components/ui/CardList';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionCardList } from '@/components/ui/SectionCardList';
 import { useConnections } from '@/services/connections';
 import { formatNumber } from '@/utils/text';
 import { AttendeeRow } from './AttendeeRow';
@@ -13,15 +11,12 @@ const SECTIONS = [
   { status: 'connected', label: 'Connected' },
 ] as const;
 
-/** Each non-empty section's heading, followed by its members. */
-function listRows(connections: ApiSchema<'Connection'>[]) {
+/** The members in section order, each with the label of his section. */
+function groupByStatus(connections: ApiSchema<'Connection'>[]) {
   return SECTIONS.flatMap(({ status, label }) => {
-    const attendees = connections
-      .map(({ attendee }) => attendee)
-      .filter(({ connectionStatus }) => connectionStatus === status);
-    return attendees.length > 0
-      ? [`${label} · ${formatNumber(attendees.length)}`, ...attendees]
-      : [];
+    const group = connections.filter(({ attendee }) => attendee.connectionStatus === status);
+    const sectionLabel = `${label} · ${formatNumber(group.length)}`;
+    return group.map(({ attendee }) => ({ id: attendee.id, attendee, sectionLabel }));
   });
 }
 
@@ -29,25 +24,18 @@ export function ConnectionList({ eventId, onBrowse }: { eventId: string; onBrows
   return (
     <QueryContent query={useConnections(eventId)}>
       {(connections) => (
-        <CardList
-          data={listRows(connections)}
-          keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-          getItemType={(row) => typeof row}
-          renderItem={({ item }) =>
-            typeof item === 'string' ? (
-              <SectionLabel>{item}</SectionLabel>
-            ) : (
-              <AttendeeRow eventId={eventId} attendee={item} isGrouped />
-            )
-          }
-          ListEmptyComponent={
-            <EmptyState
-              icon="people-outline"
-              title="No connections yet"
-              message="Connect with a brother to share your links with each other."
-              action={{ label: 'Browse attendees', onPress: onBrowse }}
-            />
-          }
+        <SectionCardList
+          items={groupByStatus(connections)}
+          getSectionLabel={({ sectionLabel }) => sectionLabel}
+          renderItem={({ attendee }) => (
+            <AttendeeRow eventId={eventId} attendee={attendee} isGrouped />
+          )}
+          emptyState={{
+            icon: 'people-outline',
+            title: 'No connections yet',
+            message: 'Connect with a brother to share your links with each other.',
+            action: { label: 'Browse attendees', onPress: onBrowse },
+          }}
         />
       )}
     </QueryContent>

@@ -9,6 +9,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Post } from '@/services/posts';
 import { useCurrentTime, useDeviceTimeZone } from '@/store/deviceTime';
+import { DELETED_MEMBER_NAME } from '@/utils/members';
 import { joinMetadata } from '@/utils/text';
 import { formatTimeAgo } from '@/utils/time';
 
@@ -28,7 +29,7 @@ export function PostCard({
   const { tw } = useTheme();
   const isOnline = useIsOnline();
   const { author, body, status, kind } = post;
-  const authorName = author ? author.displayName : 'Deleted member';
+  const authorName = author?.displayName ?? DELETED_MEMBER_NAME;
   const timeAgo = formatTimeAgo(post.createdAt, useCurrentTime(), useDeviceTimeZone());
   return (
     <Card style={tw`gap-2 pt-3`}>

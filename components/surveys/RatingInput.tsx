@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { StarIcon } from '@/components/ui/StarIcon';
 import { RATING_LABELS } from '@/constants/liveLabels';
 import { useTheme } from '@/context/ThemeContext';
 import { playHaptic } from '@/utils/haptics';
@@ -35,16 +35,7 @@ export function RatingInput({ label, value, onChange }: RatingInputProps) {
             }}
             style={tw`h-12 w-12 items-center justify-center`}
           >
-            {index <= selectedIndex && (
-              <View style={tw`absolute`}>
-                <Icon name="star" size={STAR_SIZE} color="tertiaryFixed" />
-              </View>
-            )}
-            <Icon
-              name="star-outline"
-              size={STAR_SIZE}
-              color={index <= selectedIndex ? 'tertiary' : 'outline'}
-            />
+            <StarIcon isFilled={index <= selectedIndex} size={STAR_SIZE} />
           </Touchable>
         ))}
       </View>

@@ -17,7 +17,8 @@ export function CardList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLi
   const { tw } = useTheme();
   return (
     <FlashList
-      contentContainerStyle={tw`px-5 pb-6`}
+      // Growing centres the empty state.
+      contentContainerStyle={tw.style('px-5 pb-6', props.data?.length === 0 && 'grow')}
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponentStyle={tw`gap-3 pb-3`}
       keyboardShouldPersistTaps="handled"

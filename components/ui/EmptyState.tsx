@@ -22,7 +22,12 @@ export function EmptyState({ icon, title, message, tone, action, isCompact }: Em
     <View
       style={tw.style('grow items-center justify-center gap-2 px-5', isCompact ? 'py-6' : 'py-12')}
     >
-      <View style={tw.style('mb-2 rounded-full bg-surfaceVariant', isCompact ? 'p-4' : 'p-8')}>
+      <View
+        style={tw.style(
+          'mb-2 rounded-full border border-outlineVariant bg-surface',
+          isCompact ? 'p-4' : 'p-8',
+        )}
+      >
         <IconDisc name={icon} tone={tone} size={isCompact ? 56 : 96} />
       </View>
       <AppText variant={isCompact ? 'subheading' : 'title'} role="heading" style={tw`text-center`}>

@@ -19,9 +19,12 @@ interface SheetProps {
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const { tw } = useTheme();
   return (
     <BottomSheetBackdrop
       {...props}
+      style={[props.style, tw`bg-scrim`]}
+      opacity={0.6}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={false}

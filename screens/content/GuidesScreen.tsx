@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { ApiSchema } from '@/api/types';
 import { PageRow } from '@/components/content/PageRow';
-import { SectionCardList } from '@/components/content/SectionCardList';
-import { SectionTabs } from '@/components/content/SectionTabs';
+import { SectionCardList } from '@/components/ui/SectionCardList';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { SectionTabs } from '@/components/ui/SectionTabs';
 import { PAGE_KINDS } from '@/constants/content';
 import type { StackScreenProps } from '@/navigators/types';
 import { useEvent } from '@/services/events';
@@ -40,7 +40,7 @@ export function GuidesScreen({ route }: StackScreenProps<'Guides'>) {
 
   return (
     <Screen title="Guides">
-      <SectionTabs options={TABS} value={kind} onChange={(value) => setKind(value)} />
+      <SectionTabs options={TABS} value={kind} onChange={setKind} />
       <QueryContent query={usePages(eventId)}>
         {(pages) => (
           <SectionCardList

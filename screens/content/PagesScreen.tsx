@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { DocumentRow } from '@/components/content/DocumentRow';
 import { PageRow } from '@/components/content/PageRow';
-import { SectionTabs } from '@/components/content/SectionTabs';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { SectionTabs } from '@/components/ui/SectionTabs';
 import type { EventParams, StackScreenProps } from '@/navigators/types';
 import { useDocuments } from '@/services/documents';
 import { usePages } from '@/services/pages';

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import type { ApiSchema } from '@/api/types';
-import { SectionCardList } from '@/components/content/SectionCardList';
 import { SponsorLogo } from '@/components/content/SponsorLogo';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { SectionCardList } from '@/components/ui/SectionCardList';
 import { SPONSOR_TIER_LABELS } from '@/constants/content';
 import { useTheme } from '@/context/ThemeContext';
 import type { StackScreenProps } from '@/navigators/types';

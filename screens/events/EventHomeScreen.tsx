@@ -1,6 +1,7 @@
 import { IconAction } from '@/components/buttons/IconAction';
 import { EventHero } from '@/components/events/EventHero';
-import { EventTiles } from '@/components/events/EventTiles';
+import { EventTiles, isAttendingRemotely } from '@/components/events/EventTiles';
+import { LiveStreamCard } from '@/components/events/LiveStreamCard';
 import { UpNextCard } from '@/components/events/UpNextCard';
 import { OfflineContentLoader } from '@/components/notifications/ContentListeners';
 import { LatestAnnouncement } from '@/components/notifications/LatestAnnouncement';
@@ -56,6 +57,7 @@ export function EventHomeScreen({ navigation, route }: EventTabProps<'Home'>) {
           <ScrollContent>
             <EventHero event={event} />
             <LatestAnnouncement eventId={eventId} />
+            {isAttendingRemotely(event) && <LiveStreamCard eventId={eventId} />}
             <UpNextCard eventId={eventId} />
             <EventTiles event={event} />
           </ScrollContent>

@@ -29,15 +29,17 @@ export function EventListScreen({ navigation }: StackScreenProps<'EventList'>) {
   const nowMs = useCurrentTime();
   const profile = useProfile().data;
   const eventsQuery = useEvents();
+  const isStaff = profile?.role === 'staff';
+  const openEventForm = () => navigation.navigate('EventForm', {});
 
   const actions = (
     <>
-      {profile?.role === 'staff' && (
+      {isStaff && (
         <IconAction
           icon="add-circle-outline"
           label="Create an event"
           size={28}
-          onPress={() => navigation.navigate('EventForm', {})}
+          onPress={openEventForm}
         />
       )}
       <Touchable
@@ -79,6 +81,9 @@ export function EventListScreen({ navigation }: StackScreenProps<'EventList'>) {
                 icon="ticket-outline"
                 title="Welcome, brother"
                 message="No events yet – enter an event code."
+                action={
+                  isStaff ? { label: 'Create your first event', onPress: openEventForm } : undefined
+                }
               />
             }
           />

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { ApiSchema } from '@/api/types';
 import { IconAction } from '@/components/buttons/IconAction';
-import { SectionCardList } from '@/components/content/SectionCardList';
-import { SectionTabs } from '@/components/content/SectionTabs';
+import { SectionCardList } from '@/components/ui/SectionCardList';
 import { NotificationCard } from '@/components/notifications/NotificationCard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { SectionTabs } from '@/components/ui/SectionTabs';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { openNotificationTarget } from '@/navigators/deepLinks';
 import type { StackScreenProps } from '@/navigators/types';

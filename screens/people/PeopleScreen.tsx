@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { AttendeeDirectory } from '@/components/people/AttendeeDirectory';
 import { ConnectionList } from '@/components/people/ConnectionList';
 import { Screen } from '@/components/ui/Screen';
-import { useTheme } from '@/context/ThemeContext';
+import { SectionTabs } from '@/components/ui/SectionTabs';
 import type { EventTabProps, StackScreenProps } from '@/navigators/types';
 import { useIncomingRequestCount } from '@/services/connections';
 import { joinMetadata } from '@/utils/text';
@@ -12,25 +10,21 @@ import { joinMetadata } from '@/utils/text';
 type PeopleView = 'attendees' | 'connections';
 
 function PeopleBrowser({ eventId, initialView }: { eventId: string; initialView: PeopleView }) {
-  const { tw } = useTheme();
   const [view, setView] = useState(initialView);
   const requestCount = useIncomingRequestCount(eventId);
   return (
     <>
-      <View style={tw`px-5 pb-3`}>
-        <SegmentedControl<PeopleView>
-          label="People"
-          value={view}
-          onChange={setView}
-          options={[
-            { value: 'attendees', label: 'Attendees' },
-            {
-              value: 'connections',
-              label: joinMetadata('Connections', requestCount > 0 && `${requestCount} new`),
-            },
-          ]}
-        />
-      </View>
+      <SectionTabs<PeopleView>
+        value={view}
+        onChange={setView}
+        options={[
+          { value: 'attendees', label: 'Attendees' },
+          {
+            value: 'connections',
+            label: joinMetadata('Connections', requestCount > 0 && `${requestCount} new`),
+          },
+        ]}
+      />
       {view === 'attendees' ? (
         <AttendeeDirectory eventId={eventId} />
       ) : (

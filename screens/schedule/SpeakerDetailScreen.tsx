@@ -43,7 +43,7 @@ export function SpeakerDetailScreen({ route }: StackScreenProps<'SpeakerDetail'>
                     {speaker.bio}
                   </AppText>
                 )}
-                <AppText variant="subheading" role="heading" style={tw`-mb-3 mt-2`}>
+                <AppText variant="subheading" role="heading" style={tw`-mb-2 mt-2`}>
                   Sessions
                 </AppText>
               </>

@@ -65,6 +65,15 @@ describe('Event Home', () => {
     ).toBeOnTheScreen();
   });
 
+  it('lets a remote member join the live session with one tap', async () => {
+    const event = { ...EVENT, registration: { ...REGISTRATION, attendanceMode: 'remote' } };
+    await renderTab('Home', { fixtures: { listEvents: { items: [event] }, getEvent: event } });
+
+    await pressControl('Join Opening Business Session');
+
+    expect(await screen.findByText('Virtual room')).toBeOnTheScreen();
+  });
+
   it('says so when staff delete the event', async () => {
     const { emitMessage } = await renderTab('Home');
     await screen.findByText('Checked in');

@@ -1,9 +1,9 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { CardList } from '@/components/ui/CardList';
-import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { createSectionRows } from '@/utils/sections';
+import { CardList } from './CardList';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { SectionLabel } from './SectionLabel';
 
 interface SectionCardListProps<Item> extends Pick<
   FlashListProps<Item>,

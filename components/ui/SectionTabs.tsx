@@ -5,7 +5,7 @@ import { useTheme } from '@/context/ThemeContext';
 interface SectionTabsProps<Value> {
   options: Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** A segmented control pinned above a screen's list. */
