@@ -34,12 +34,7 @@ export function NotificationSettings() {
         icon="notifications-off-outline"
         message="Notifications are off, so your phone won't alert you. Reminders and announcements still appear in the app's feed."
       >
-        <AppButton
-          size="small"
-          variant="neutral"
-          label="Open phone settings"
-          onPress={openSystemSettings}
-        />
+        <AppButton size="small" label="Open phone settings" onPress={openSystemSettings} />
       </Notice>
     );
   }

@@ -71,11 +71,15 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }) {
         <View style={tw`flex-1 gap-0.5`}>
           <AppText variant="rowTitle">{title}</AppText>
           <AppText variant="metadata">{progressText}</AppText>
+          {description !== '' && (
+            <AppText variant="metadata" style={tw`mt-1`}>
+              {description}
+            </AppText>
+          )}
         </View>
         <PointsTag points={points} />
       </View>
       {targetCount > 1 && <ProgressTrack label={progressText} progress={count / targetCount} />}
-      {description !== '' && <AppText variant="metadata">{description}</AppText>}
     </TouchableCard>
   );
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ApiSchema } from '@/api/types';
 import { AppButton } from '@/components/buttons/AppButton';
-import { IconAction } from '@/components/buttons/IconAction';
 import { Tag, type TagProps } from '@/components/ui/Tag';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useConnectionAction } from '@/services/connections';
+import { useTheme } from '@/context/ThemeContext';
+import { useConnectionButtons } from '@/hooks/useConnectionButtons';
 import { MemberRow } from './MemberRow';
 
 export const CONNECTION_TAGS: Partial<Record<ApiSchema<'ConnectionStatus'>, TagProps>> = {
@@ -21,40 +20,46 @@ interface AttendeeRowProps {
 }
 
 function RequestActions({ eventId, attendee, isGrouped }: AttendeeRowProps) {
-  const { pendingAction, runAction } = useConnectionAction(eventId, attendee);
-  const isDisabled = !useIsOnline() || pendingAction !== undefined;
+  const { tw } = useTheme();
+  const getButtonProps = useConnectionButtons(eventId, attendee);
   const name = attendee.displayName;
+
   if (attendee.connectionStatus === 'requested') {
     return (
       <AppButton
-        size="small"
         variant="neutral"
         label="Withdraw"
+        size="small"
         accessibilityLabel={`Withdraw request to ${name}`}
-        isPending={pendingAction === 'remove'}
-        isDisabled={isDisabled}
-        onPress={() => runAction('remove')}
+        {...getButtonProps('remove')}
       />
     );
   }
+  if (!isGrouped)
+    return (
+      <AppButton
+        label="Accept"
+        size="small"
+        accessibilityLabel={`Accept ${name}`}
+        {...getButtonProps('accept')}
+      />
+    );
   return (
     <>
-      {isGrouped && (
-        <IconAction
-          icon="close"
-          color="onSurfaceVariant"
-          label={`Decline ${name}`}
-          isDisabled={isDisabled}
-          onPress={() => runAction('decline')}
-        />
-      )}
       <AppButton
+        variant="neutral"
+        label="Decline"
+        style={tw`flex-1`}
         size="small"
+        accessibilityLabel={`Decline ${name}`}
+        {...getButtonProps('decline')}
+      />
+      <AppButton
         label="Accept"
+        style={tw`flex-1`}
+        size="small"
         accessibilityLabel={`Accept ${name}`}
-        isPending={pendingAction === 'accept'}
-        isDisabled={isDisabled}
-        onPress={() => runAction('accept')}
+        {...getButtonProps('accept')}
       />
     </>
   );
@@ -65,13 +70,16 @@ export function AttendeeRow(props: AttendeeRowProps) {
   const navigation = useNavigation();
   const status = attendee.connectionStatus;
   const hasActions = status === 'incoming' || (isGrouped && status === 'requested');
+  const actions = hasActions && <RequestActions {...props} />;
+  const hasFooter = isGrouped && status === 'incoming';
   const tag = isGrouped ? undefined : CONNECTION_TAGS[status];
   return (
     <MemberRow
       member={attendee}
       trailing={tag && <Tag {...tag} />}
       trailingIcon={tag ? null : undefined}
-      action={hasActions && <RequestActions {...props} />}
+      action={!hasFooter && actions}
+      footer={hasFooter && actions}
       onPress={() => navigation.navigate('AttendeeProfile', { eventId, userId: attendee.id })}
     />
   );

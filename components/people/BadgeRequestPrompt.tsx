@@ -3,7 +3,8 @@ import type { ApiSchema } from '@/api/types';
 import { AppButton } from '@/components/buttons/AppButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSocketMessage } from '@/context/RealtimeContext';
-import { useConnectionAction, useConnections } from '@/services/connections';
+import { useConnectionButtons } from '@/hooks/useConnectionButtons';
+import { useConnections } from '@/services/connections';
 import { playHaptic } from '@/utils/haptics';
 import { MemberHeader } from './MemberHeader';
 
@@ -11,7 +12,7 @@ type Connection = ApiSchema<'Connection'>;
 
 function RequestSheet({ request, onClose }: { request: Connection; onClose(): void }) {
   const { eventId, attendee } = request;
-  const { pendingAction, runAction } = useConnectionAction(eventId, attendee);
+  const getButtonProps = useConnectionButtons(eventId, attendee);
   const connections = useConnections(eventId).data ?? [request];
   const isUnanswered = connections.some(
     ({ id, status }) => id === request.id && status === 'pending',
@@ -19,12 +20,7 @@ function RequestSheet({ request, onClose }: { request: Connection; onClose(): vo
   return (
     <Sheet title="Your badge was scanned" isOpen={isUnanswered} onClose={onClose}>
       <MemberHeader member={attendee} />
-      <AppButton
-        size="large"
-        label="Accept"
-        isPending={pendingAction === 'accept'}
-        onPress={() => runAction('accept')}
-      />
+      <AppButton size="large" label="Accept" {...getButtonProps('accept')} />
       <AppButton variant="text" label="Not now" onPress={onClose} />
     </Sheet>
   );

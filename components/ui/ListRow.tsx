@@ -21,6 +21,8 @@ export interface ListRowProps {
   trailingIcon?: IconName | null;
   /** A control of its own. It sits beside the row's touch target, since controls must not nest. */
   action?: ReactNode;
+  /** Buttons below the row, where there are too many for `action`. */
+  footer?: ReactNode;
   onPress?(): void;
   isDisabled?: boolean;
 }
@@ -33,6 +35,7 @@ export function ListRow({
   leading,
   trailing,
   action,
+  footer,
   trailingIcon = action ? null : 'chevron-forward',
   onPress,
   isDisabled,
@@ -60,20 +63,23 @@ export function ListRow({
     </>
   );
   return (
-    <Card style={tw.style('flex-row items-center p-0', isDisabled && 'opacity-50')}>
-      {onPress ? (
-        <Touchable
-          label={subtitle ? `${title}, ${subtitle}` : title}
-          onPress={() => onPress()}
-          disabled={isDisabled}
-          style={contentStyle}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={contentStyle}>{content}</View>
-      )}
-      {action && <View style={tw`flex-row items-center pr-3`}>{action}</View>}
+    <Card style={tw.style('p-0', isDisabled && 'opacity-50')}>
+      <View style={tw`flex-row items-center`}>
+        {onPress ? (
+          <Touchable
+            label={subtitle ? `${title}, ${subtitle}` : title}
+            onPress={() => onPress()}
+            disabled={isDisabled}
+            style={contentStyle}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View style={contentStyle}>{content}</View>
+        )}
+        {action && <View style={tw`flex-row items-center pr-3`}>{action}</View>}
+      </View>
+      {footer && <View style={tw`flex-row gap-3 px-4 pb-4`}>{footer}</View>}
     </Card>
   );
 }

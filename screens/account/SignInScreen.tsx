@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSignIn } from '@/hooks/useSignIn';
 import { openOrganizationLink } from '@/services/organization';
 
@@ -26,13 +27,16 @@ function LegalLink({ link, children }: { link: 'terms' | 'privacy'; children: st
 
 export function SignInScreen() {
   const { tw } = useTheme();
+  const isShortScreen = useIsShortScreen();
   const isOnline = useIsOnline();
   const { signIn, isPending, errorMessage } = useSignIn();
   return (
     <ScreenFrame>
       <ScrollView contentContainerStyle={tw`grow items-center justify-center gap-3 p-5`}>
-        <View style={tw`mb-4 rounded-full bg-primaryContainer p-11`}>
-          <ConclaveLogo size={132} />
+        <View
+          style={tw.style('mb-4 rounded-full bg-primaryContainer', isShortScreen ? 'p-7' : 'p-11')}
+        >
+          <ConclaveLogo size={isShortScreen ? 88 : 132} />
         </View>
         <AppText variant="overline" color="primary">
           Conclave

@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { ApiSchema } from '@/api/types';
 import { IconAction } from '@/components/buttons/IconAction';
 import { ActivitySheet, COLLAPSED_SHEET_HEIGHT } from '@/components/live/ActivitySheet';
@@ -12,12 +12,10 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock, SkeletonGroup, SkeletonRows } from '@/components/ui/Skeleton';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { StackScreenProps } from '@/navigators/types';
 import { useSession } from '@/services/sessions';
 import { useAttendance, useVirtualRoom } from '@/services/virtualRooms';
-
-/** Below this the sheet needs the space, and the title and attendance go behind it. */
-const MIN_TALL_SCREEN_HEIGHT = 700;
 
 interface RoomProps {
   session: ApiSchema<'Session'>;
@@ -28,8 +26,8 @@ function Room({ session, room }: RoomProps) {
   const { tw } = useTheme();
   const attendance = useAttendance(session.id, room.attendance);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { height, fontScale } = useWindowDimensions();
-  const isShortScreen = height / fontScale < MIN_TALL_SCREEN_HEIGHT;
+  // There the sheet needs the space, so the title and attendance go behind it.
+  const isShortScreen = useIsShortScreen();
   const [loadCount, setLoadCount] = useState(0);
   const reloadStream = () => setLoadCount(loadCount + 1);
   // Deactivating rejects on Android when the activity is already gone.

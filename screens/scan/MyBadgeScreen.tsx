@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { StackScreenProps } from '@/navigators/types';
 import { useEvent } from '@/services/events';
 import { useProfile } from '@/services/profile';
@@ -25,6 +26,8 @@ function MemberBadge({
   profile: ApiSchema<'Profile'>;
 }) {
   const { tw } = useTheme();
+  // There the photo is left out, so that the QR code can be scanned without scrolling.
+  const isShortScreen = useIsShortScreen();
   const { registration } = event;
   if (registration?.attendanceMode !== 'in_person') {
     return (
@@ -39,15 +42,19 @@ function MemberBadge({
   return (
     <ScrollContent>
       <Card style={tw`overflow-hidden rounded-[28px] p-0`}>
-        <EventBanner bannerUrl={event.bannerUrl} style={tw`h-26`} />
-        <View style={tw`-mt-10 items-center gap-2 px-5 pb-6`}>
-          <View style={tw`rounded-full bg-surface p-1`}>
-            <Avatar name={profile.displayName} photoUrl={profile.photoUrl} size={76} />
-          </View>
-          <AppText variant="title" role="heading" style={tw`text-center`}>
+        {!isShortScreen && (
+          <>
+            <EventBanner bannerUrl={event.bannerUrl} style={tw`h-26`} />
+            <View style={tw`-mb-3 -mt-10 self-center rounded-full bg-surface p-1`}>
+              <Avatar name={profile.displayName} photoUrl={profile.photoUrl} size={76} />
+            </View>
+          </>
+        )}
+        <View style={tw`items-center gap-2 p-5 pb-6`}>
+          <AppText variant="title" role="heading" numberOfLines={2} style={tw`text-center`}>
             {profile.displayName}
           </AppText>
-          <AppText color="onSurfaceVariant" style={tw`-mt-1 text-center`}>
+          <AppText color="onSurfaceVariant" numberOfLines={2} style={tw`-mt-1 text-center`}>
             {formatAffiliation(profile)}
           </AppText>
           <View style={tw`mb-2`}>

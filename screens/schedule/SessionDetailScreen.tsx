@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ApiSchema } from '@/api/types';
 import { ActivityList } from '@/components/live/ActivityList';
 import { ActivityTabs } from '@/components/live/ActivityTabs';
@@ -27,12 +27,21 @@ function SessionDetail({ event, session }: SessionDetailProps) {
   const { tw } = useTheme();
   const listRef = useRef<FlashListRef<ApiSchema<'Question'>>>(null);
   const tabsOffset = useRef(0);
-  // The scroll waits a frame for the polls to be laid out.
-  const activity = useSessionActivity(session, () =>
+  const windowHeight = useWindowDimensions().height;
+
+  function scrollToTabs() {
+    // The scroll waits a frame for the tab's content to be laid out.
     requestAnimationFrame(() =>
       listRef.current?.scrollToOffset({ offset: tabsOffset.current, animated: true }),
-    ),
-  );
+    );
+  }
+
+  /** Below a long summary, the selected tab's content would start off screen. */
+  function revealTabContent() {
+    if (tabsOffset.current > windowHeight / 2) scrollToTabs();
+  }
+
+  const activity = useSessionActivity(session, scrollToTabs);
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasComposer = activity.tab === 'questions' && !session.isCancelled;
   const hasJoinButton = session.isVirtual && !session.isCancelled && !isKeyboardVisible;
@@ -56,7 +65,7 @@ function SessionDetail({ event, session }: SessionDetailProps) {
           <View style={tw`gap-2`}>
             <SessionSummary event={event} session={session} />
             <View onLayout={({ nativeEvent }) => (tabsOffset.current = nativeEvent.layout.y)}>
-              <ActivityTabs activity={activity} />
+              <ActivityTabs activity={activity} onPress={revealTabContent} />
             </View>
           </View>
         }

@@ -57,6 +57,14 @@ async function showBadgeRequest(page, { user }) {
   await page.getByRole('dialog', { name: 'Your badge was scanned' }).waitFor();
 }
 
+/** Runs in the page. The celebration would otherwise close before its last profile is captured. */
+function ignoreCelebrationTimeout() {
+  const celebrationDurationMs = 3000;
+  const originalSetTimeout = window.setTimeout;
+  window.setTimeout = (handler, delayMs, ...rest) =>
+    delayMs === celebrationDurationMs ? 0 : originalSetTimeout(handler, delayMs, ...rest);
+}
+
 /** Shows the scanner's answer to a badge, a challenge code or an unknown code. */
 function showScanResult(codeType, screen?: string) {
   return async (page, { user }) => {
@@ -108,6 +116,7 @@ export const networkingDefinitions = [
     login: NEW_MEMBER,
     async interact(page, demo) {
       await showBadgeRequest(page, demo);
+      await page.evaluate(ignoreCelebrationTimeout);
       await pressControl(page, 'Accept');
       await page.getByText('+50 points').waitFor();
     },

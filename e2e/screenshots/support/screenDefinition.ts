@@ -47,6 +47,11 @@ export async function openDefinition(
   return { page, demo };
 }
 
-export function waitUntilLoaded(page: Page) {
-  return expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+/** Waits for the skeletons to go, and then for the images that replace them. */
+export async function waitUntilLoaded(page: Page) {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  const mediaRequests = (await page.requests()).filter((request) =>
+    request.url().includes('/media/'),
+  );
+  await Promise.all(mediaRequests.map((request) => request.response()));
 }
