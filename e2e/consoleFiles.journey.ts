@@ -37,7 +37,7 @@ test('staff import a schedule, and a revised one moves a starred session', async
   await expect(getVisibleText(page, 'Row 4 · Golf Outing')).toBeVisible();
   await pressControl(page, 'Import 2 changes');
   await expect(
-    page.getByRole('button', { name: /^Budget Clinic.*2:00.PM · Salon A/ }),
+    page.getByRole('button', { name: /^Budget Clinic.*2:00.*3:00.PM · Salon A/ }),
   ).toBeVisible();
 
   const memberPage = await openApp(member);

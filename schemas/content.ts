@@ -18,6 +18,8 @@ export const sponsorFormSchema = z.object({
   ),
 });
 
+export type SponsorFormValues = z.input<typeof sponsorFormSchema>;
+
 export const pageFormSchema = z
   .object({
     kind: z.custom<ApiSchema<'PageKind'>>(),

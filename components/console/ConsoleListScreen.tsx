@@ -6,8 +6,10 @@ import { CardList } from '@/components/ui/CardList';
 import { EmptyState, type EmptyStateProps, NoSearchResults } from '@/components/ui/EmptyState';
 import { QueryContent, type QueryState } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useTheme } from '@/context/ThemeContext';
 import { filterBySearch } from '@/utils/search';
+import { createSectionRows, type SectionRow } from '@/utils/sections';
 
 const MIN_SEARCHABLE_ITEM_COUNT = 8;
 
@@ -15,7 +17,9 @@ interface ConsoleListScreenProps<Item> {
   title: string;
   query: QueryState<Item[]>;
   /** Usually a `ListRow` that opens the item's form. */
-  renderItem(item: Item, index: number): ReactElement;
+  renderItem(item: Item): ReactElement;
+  /** When set, items are grouped under these labels. */
+  getSectionLabel?(item: Item): string;
   /** When set, a long list gets a search field. */
   getSearchText?(item: Item): string;
   emptyState: EmptyStateProps;
@@ -31,6 +35,7 @@ export function ConsoleListScreen<Item extends { id: string }>({
   title,
   query,
   renderItem,
+  getSectionLabel,
   getSearchText,
   emptyState,
   addLabel,
@@ -40,6 +45,14 @@ export function ConsoleListScreen<Item extends { id: string }>({
 }: ConsoleListScreenProps<Item>) {
   const { tw } = useTheme();
   const [search, setSearch] = useState('');
+
+  function listRows(items: Item[]): SectionRow<Item>[] {
+    const matches = getSearchText ? filterBySearch(items, search, getSearchText) : items;
+    return getSectionLabel
+      ? createSectionRows(matches, getSectionLabel)
+      : matches.map((item) => ({ type: 'item', key: item.id, item }));
+  }
+
   return (
     <Screen
       title={title}
@@ -59,9 +72,16 @@ export function ConsoleListScreen<Item extends { id: string }>({
               </View>
             )}
             <CardList
-              data={getSearchText ? filterBySearch(items, search, getSearchText) : items}
-              keyExtractor={({ id }) => id}
-              renderItem={({ item, index }) => renderItem(item, index)}
+              data={listRows(items)}
+              keyExtractor={({ key }) => key}
+              getItemType={({ type }) => type}
+              renderItem={({ item: row }) =>
+                row.type === 'header' ? (
+                  <SectionLabel>{row.label}</SectionLabel>
+                ) : (
+                  renderItem(row.item)
+                )
+              }
               ListHeaderComponent={header}
               ListEmptyComponent={
                 items.length > 0 ? (

@@ -104,7 +104,7 @@ function ImportSummary({ report }: { report: ImportReport }) {
           message={`${formatCount(outsideCount, 'session is', 'sessions are')} outside the event's dates.`}
         />
       )}
-      {ignoredNames.length > 0 && <Notice title="Ignored" message={ignoredNames.join(', ')} />}
+      {ignoredNames.length > 0 && <Notice title="Not imported" message={ignoredNames.join(', ')} />}
     </>
   );
 }

@@ -15,7 +15,7 @@ import { FormScrollView } from './FormScrollView';
 const STALE_EDIT_MESSAGE =
   'Someone else edited this while you had it open. What you typed is still here; saving again replaces their edit.';
 
-interface Deletion extends Pick<Confirmation, 'title' | 'message'> {
+interface Deletion extends Pick<Confirmation, 'title' | 'message' | 'cancelLabel'> {
   label: string;
   onDelete(): Promise<unknown>;
   /** Defaults to going back. */
@@ -31,7 +31,7 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> extends Om
   /** The version of the record being edited. `onSubmit` gets the one that the form opened with. */
   version?: number;
   /** Asked once the values are valid; declining submits nothing. */
-  getConfirmation?(values: Output): Confirmation;
+  getConfirmation?(values: Output): Confirmation | undefined;
   onSubmit(values: Output, version: number | undefined): Promise<Result>;
   /** Defaults to going back. */
   onSubmitted?(result: Result): void;
@@ -93,7 +93,8 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
 
   const submitForm = form.handleSubmit(async (values) => {
     Keyboard.dismiss();
-    if (getConfirmation && !(await requestConfirmation(getConfirmation(values)))) return;
+    const confirmation = getConfirmation?.(values);
+    if (confirmation && !(await requestConfirmation(confirmation))) return;
     setRequestError(undefined);
     try {
       const result = await onSubmit(values, baseVersion);
@@ -105,8 +106,8 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
     }
   });
 
-  async function confirmDeletion({ label, title, message, onDelete, onDeleted }: Deletion) {
-    if (!(await requestConfirmation({ title, message, confirmLabel: label, isDestructive: true })))
+  async function confirmDeletion({ label, onDelete, onDeleted, ...texts }: Deletion) {
+    if (!(await requestConfirmation({ ...texts, confirmLabel: label, isDestructive: true })))
       return;
     setIsDeleting(true);
     try {

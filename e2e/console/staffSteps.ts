@@ -72,8 +72,8 @@ export function addSponsor(page) {
     await pressControl(page, 'Add a link');
     await fillFields(page, {
       Name: 'Keystone Jewelers',
-      'Link 1 label': 'Shop',
-      'Link 1 address': 'https://example.org/rings',
+      Label: 'Shop',
+      Address: 'https://example.org/rings',
     });
     await saveAndExpectRow(page, 'Keystone Jewelers');
   });

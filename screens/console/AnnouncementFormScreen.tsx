@@ -70,7 +70,7 @@ function AnnouncementForm({
 
   const messageFields = (
     <>
-      <TextField control={control} name="title" label="Title" />
+      <TextField control={control} name="title" label="Title" placeholder="Buses leave at 6 PM" />
       <TextField control={control} name="body" label="Message" multiline />
       <ImageField
         control={control}

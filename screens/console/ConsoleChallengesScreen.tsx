@@ -8,17 +8,16 @@ import { CHALLENGE_KIND_ICONS, CHALLENGE_KIND_LABELS } from '@/constants/challen
 import type { StackScreenProps } from '@/navigators/types';
 import { useStaffChallenges } from '@/services/challenges';
 import { useEvent } from '@/services/events';
-import { formatNumber, joinMetadata } from '@/utils/text';
+import { formatNumber } from '@/utils/text';
 
 const AUDIENCE_NAMES = { in_person: 'In-person attendees', remote: 'Remote attendees' };
 
 function describeChallenge({
-  kind,
   completionCount,
   isSessionUnavailable,
 }: ApiSchema<'StaffChallenge'>): string {
   if (isSessionUnavailable) return 'Hidden: its session was cancelled or deleted';
-  return joinMetadata(CHALLENGE_KIND_LABELS[kind], `${formatNumber(completionCount)} completed`);
+  return `${formatNumber(completionCount)} completed`;
 }
 
 export function ConsoleChallengesScreen({
@@ -43,6 +42,7 @@ export function ConsoleChallengesScreen({
       title="Challenges"
       query={{ ...query, data: items }}
       getSearchText={({ title }) => title}
+      getSectionLabel={({ kind }) => CHALLENGE_KIND_LABELS[kind]}
       header={items?.length && warnings.length > 0 ? <>{warnings}</> : undefined}
       renderItem={(challenge) => (
         <ListRow

@@ -4,9 +4,10 @@ import { CardList } from '@/components/ui/CardList';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useSessionOptions } from '@/hooks/useSessionOptions';
 import type { StackScreenProps } from '@/navigators/types';
-import { useSessions } from '@/services/sessions';
 import { useSurveys } from '@/services/surveys';
+import { joinMetadata } from '@/utils/text';
 
 const EVENT_EXPORTS = [
   {
@@ -34,7 +35,7 @@ const EVENT_EXPORTS = [
 
 export function ConsoleExportsScreen({ route }: StackScreenProps<'ConsoleExports'>) {
   const { eventId } = route.params;
-  const sessions = useSessions(eventId).data;
+  const { getSessionTitle } = useSessionOptions(eventId);
   const header = (
     <>
       <AppText color="onSurfaceVariant">
@@ -60,7 +61,8 @@ export function ConsoleExportsScreen({ route }: StackScreenProps<'ConsoleExports
                 path={`/surveys/${item.id}/exports/answers`}
                 icon="clipboard-outline"
                 title={item.title}
-                subtitle={sessions?.find(({ id }) => id === item.sessionId)?.title}
+                subtitle={getSessionTitle(item.sessionId)}
+                fileTitle={joinMetadata(item.title, getSessionTitle(item.sessionId))}
               />
             )}
             ListHeaderComponent={header}

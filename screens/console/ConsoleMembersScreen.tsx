@@ -47,7 +47,7 @@ function EventMemberRow({
     attendanceMode === 'remote' ? (
       <Tag label="Remote" tone="secondary" />
     ) : (
-      isCheckedIn && <Tag label="Checked in" icon="checkmark" />
+      isCheckedIn && <Tag label="Checked in" />
     );
   return (
     <MemberRow

@@ -33,12 +33,9 @@ export function ConsolePagesScreen({ navigation, route }: StackScreenProps<'Cons
   const pages = query.data?.filter((page) => page.kind === kind);
   const { noun, icon, tone } = PAGE_KINDS[kind];
 
-  function renderMoveButton(
-    { id, title }: ApiSchema<'ContentPage'>,
-    direction: 'up' | 'down',
-    neighborIndex: number,
-  ) {
-    const neighbor = pages?.[neighborIndex];
+  function renderMoveButton(page: ApiSchema<'ContentPage'>, direction: 'up' | 'down') {
+    const { id, title } = page;
+    const neighbor = pages?.[pages.indexOf(page) + (direction === 'up' ? -1 : 1)];
     return (
       <IconAction
         icon={`arrow-${direction}`}
@@ -62,14 +59,14 @@ export function ConsolePagesScreen({ navigation, route }: StackScreenProps<'Cons
           onChange={(value) => setKind(value)}
         />
       }
-      renderItem={(page, index) => (
+      renderItem={(page) => (
         <ListRow
           title={page.title}
           subtitle={getPageMetadata(page) || (page.inPersonOnly ? 'In person only' : 'Everyone')}
           action={
             <>
-              {renderMoveButton(page, 'up', index - 1)}
-              {renderMoveButton(page, 'down', index + 1)}
+              {renderMoveButton(page, 'up')}
+              {renderMoveButton(page, 'down')}
             </>
           }
           onPress={() => navigation.navigate('PageForm', { eventId, kind, pageId: page.id })}

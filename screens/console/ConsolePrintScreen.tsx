@@ -1,10 +1,12 @@
 import { DownloadRow } from '@/components/console/DownloadRow';
 import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { combineQueries, QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import type { StackScreenProps } from '@/navigators/types';
 import { useStaffChallenges } from '@/services/challenges';
+import { useEvent } from '@/services/events';
 import { useEventOverview } from '@/services/members';
 import { formatCount } from '@/utils/text';
 
@@ -12,6 +14,19 @@ export function ConsolePrintScreen({ route }: StackScreenProps<'ConsolePrint'>) 
   const { eventId } = route.params;
   const basePath = `/events/${eventId}/printouts`;
   const query = combineQueries(useEventOverview(eventId), useStaffChallenges(eventId));
+  const isVirtual = useEvent(eventId).data?.mode === 'virtual';
+  if (isVirtual) {
+    return (
+      <Screen title="Print">
+        <EmptyState
+          icon="print-outline"
+          tone="secondary"
+          title="Nothing to print"
+          message="Badges, signs and posters are for events that members attend in person."
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen title="Print">
       <QueryContent query={query}>

@@ -6,7 +6,7 @@ import type { StackScreenProps } from '@/navigators/types';
 import { useEvent } from '@/services/events';
 import { useSessions } from '@/services/sessions';
 import { joinMetadata } from '@/utils/text';
-import { formatDate, formatTime } from '@/utils/time';
+import { formatDate, formatTimeRange } from '@/utils/time';
 
 export function ConsoleSessionsScreen({ navigation, route }: StackScreenProps<'ConsoleSessions'>) {
   const { eventId } = route.params;
@@ -26,16 +26,13 @@ export function ConsoleSessionsScreen({ navigation, route }: StackScreenProps<'C
         />
       }
       getSearchText={({ title, room, track }) => joinMetadata(title, room, track)}
-      renderItem={({ id, title, startsAt, room, isCancelled }) => (
+      getSectionLabel={({ startsAt }) => formatDate(startsAt, timeZone)}
+      renderItem={(session) => (
         <ListRow
-          title={title}
-          subtitle={joinMetadata(
-            formatDate(startsAt, timeZone),
-            formatTime(startsAt, timeZone),
-            room,
-          )}
-          trailing={isCancelled && <Tag label="Cancelled" tone="error" />}
-          onPress={() => navigation.navigate('SessionForm', { eventId, sessionId: id })}
+          title={session.title}
+          subtitle={joinMetadata(formatTimeRange(session, timeZone), session.room)}
+          trailing={session.isCancelled && <Tag label="Cancelled" tone="error" />}
+          onPress={() => navigation.navigate('SessionForm', { eventId, sessionId: session.id })}
         />
       )}
       emptyState={{

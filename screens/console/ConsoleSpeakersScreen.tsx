@@ -1,7 +1,6 @@
 import { ConsoleListScreen } from '@/components/console/ConsoleListScreen';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
-import { Tag } from '@/components/ui/Tag';
 import type { StackScreenProps } from '@/navigators/types';
 import { useSpeakers } from '@/services/speakers';
 
@@ -12,12 +11,12 @@ export function ConsoleSpeakersScreen({ navigation, route }: StackScreenProps<'C
       title="Speakers"
       query={useSpeakers(eventId)}
       getSearchText={({ name, title }) => `${name} ${title}`}
-      renderItem={({ id, name, title, photoUrl, featured }) => (
+      getSectionLabel={({ featured }) => (featured ? 'Featured' : 'Speakers')}
+      renderItem={({ id, name, title, photoUrl }) => (
         <ListRow
           leading={<Avatar name={name} photoUrl={photoUrl} />}
           title={name}
           subtitle={title}
-          trailing={featured && <Tag label="Featured" tone="tertiary" />}
           onPress={() => navigation.navigate('SpeakerForm', { eventId, speakerId: id })}
         />
       )}

@@ -18,8 +18,8 @@ export function ConsoleSurveysScreen({ navigation, route }: StackScreenProps<'Co
         <ListRow
           title={title}
           subtitle={joinMetadata(
-            getSessionTitle(sessionId),
             formatCount(responseCount ?? 0, 'response'),
+            getSessionTitle(sessionId),
           )}
           onPress={() => navigation.navigate('SurveyForm', { eventId, surveyId })}
           action={

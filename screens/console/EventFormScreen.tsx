@@ -15,13 +15,14 @@ import type { StackNavigation, StackScreenProps } from '@/navigators/types';
 import { convertToInstants } from '@/schemas/fields';
 import { eventFormSchema } from '@/schemas/schedule';
 import { useDeleteEvent, useEvent, useSaveEvent } from '@/services/events';
+import type { Confirmation } from '@/store/confirmation';
 import { getDeviceTimeZone } from '@/store/deviceTime';
 import { getDayKey, getLocalDateTime } from '@/utils/time';
 import { listTimeZoneOptions } from '@/utils/timeZones';
 
 type Event = ApiSchema<'Event'>;
 
-const MODE_CHANGE_HINTS = {
+const MODE_CHANGE_EFFECTS = {
   in_person: 'Remote members will become in-person attendees.',
   virtual: 'Every member will become remote, and check-ins are cleared.',
   hybrid: undefined,
@@ -55,6 +56,17 @@ function EventForm({ event }: { event?: Event }) {
   const form = useForm({ resolver: zodResolver(eventFormSchema), defaultValues });
   const { control } = form;
   const [timeZone, mode] = useWatch({ control, name: ['timeZone', 'mode'] });
+  const modeChangeEffect = event && mode !== event.mode ? MODE_CHANGE_EFFECTS[mode] : undefined;
+
+  function describeModeChange(): Confirmation | undefined {
+    if (!modeChangeEffect) return undefined;
+    return {
+      title: `Change the format to ${EVENT_MODE_LABELS[mode].toLowerCase()}?`,
+      message: `${modeChangeEffect} Changing it back doesn't undo this.`,
+      confirmLabel: 'Change format',
+      isDestructive: true,
+    };
+  }
 
   function openConsole({ id: eventId }: Event) {
     navigation.reset({
@@ -73,6 +85,7 @@ function EventForm({ event }: { event?: Event }) {
       title={event ? 'Event details' : 'New event'}
       submitLabel={event ? 'Save' : 'Create event'}
       version={event?.version}
+      getConfirmation={describeModeChange}
       onSubmit={(values, version) =>
         saveEvent.mutateAsync({ ...values, ...convertToInstants(values, values.timeZone), version })
       }
@@ -100,7 +113,7 @@ function EventForm({ event }: { event?: Event }) {
         name="mode"
         label="Format"
         labels={EVENT_MODE_LABELS}
-        hint={event && mode !== event.mode ? MODE_CHANGE_HINTS[mode] : undefined}
+        hint={modeChangeEffect}
       />
       <TextField
         control={control}

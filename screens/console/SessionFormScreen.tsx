@@ -27,6 +27,7 @@ function describeDeletion({ title, starCount }: StaffSession) {
   if (starCount > 0) {
     return {
       label: 'Cancel session',
+      cancelLabel: 'Keep session',
       title: `Cancel ${title}?`,
       message: `It is starred by ${formatCount(starCount, 'member')}, so it stays on the schedule marked as cancelled, and they are notified.`,
     };

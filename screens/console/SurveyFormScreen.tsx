@@ -86,7 +86,7 @@ function SurveyForm(props: SurveyFormProps) {
         }
       }
     >
-      <TextField control={control} name="title" label="Title" />
+      <TextField control={control} name="title" label="Title" placeholder="How was your week?" />
       {isFrozen ? (
         <FrozenQuestions questions={survey.questions} />
       ) : (

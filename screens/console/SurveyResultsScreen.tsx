@@ -48,7 +48,7 @@ export function SurveyResultsScreen({ route }: StackScreenProps<'SurveyResults'>
                   icon="download-outline"
                   title="Export the answers"
                   subtitle="A CSV file, without names"
-                  fileTitle={title}
+                  fileTitle={joinMetadata(title, sessionTitle)}
                 />
               </>
             )}

@@ -99,8 +99,8 @@ describe('the sponsor form', () => {
   it('saves an added link', async () => {
     const { api } = await openSponsorForm();
     await pressControl('Add a link');
-    await fillField('Link 1 label', 'Site');
-    await fillField('Link 1 address', 'https://example.org');
+    await fillField('Label', 'Site');
+    await fillField('Address', 'https://example.org');
     await pressControl('Save');
 
     expect(api.getRequests('createSponsor')[0].body.links).toEqual([

@@ -118,3 +118,12 @@ it('leaves cancelled sessions out of a session picker', async () => {
 
   expect(await screen.findAllByRole('radio')).toHaveLength(1);
 });
+
+it('asks before a change of format that clears the check-ins', async () => {
+  const { api } = await renderStaffScreen('EventForm');
+  await pressControl('Virtual', 'radio');
+  await pressControl('Save');
+
+  expect(await screen.findByText('Change the format to virtual?')).toBeOnTheScreen();
+  expect(api.getRequests('updateEvent')).toEqual([]);
+});
