@@ -1,5 +1,4 @@
 const path = require('node:path');
-const { withGradleProperties } = require('expo/config-plugins');
 
 const BRAND_NAVY = '#0B1444';
 const APPLICATION_ID = process.env.CONCLAVE_APPLICATION_ID ?? 'org.conclave.app';
@@ -8,15 +7,6 @@ const MICROPHONE_PERMISSION = 'Conclave uses the microphone when you speak in a 
 
 // Absolute, so that dev/app.config.js can re-export this configuration.
 const getAssetPath = (fileName) => path.join(__dirname, 'assets', fileName);
-
-/** Android's AsyncStorage holds 6 MB by default, which a few large schedules would fill. */
-function withLargerAsyncStorage(config) {
-  const property = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '50' };
-  return withGradleProperties(config, (modConfig) => ({
-    ...modConfig,
-    modResults: [...modConfig.modResults.filter(({ key }) => key !== property.key), property],
-  }));
-}
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -71,6 +61,6 @@ module.exports = {
     'expo-background-task',
     'expo-localization',
     'expo-web-browser',
-    withLargerAsyncStorage,
+    require.resolve('./plugins/withLargerAsyncStorage'),
   ],
 };
