@@ -3,6 +3,8 @@ import { getRetryDelayMs } from './retryDelay';
 import type { SocketMessages } from './types';
 
 const JOIN_TIMEOUT_MS = 15_000;
+/** A first connection that takes longer may have missed messages sent after the launch's requests. */
+const MAX_FIRST_CONNECTION_TIME_MS = 3000;
 const TRANSIENT_ERROR_CODES = ['service_unavailable', 'internal_error'];
 
 export interface Channel {
@@ -26,6 +28,7 @@ export class RealtimeClient {
   private readonly subscriptions = new Set<Subscription>();
   private retryTimer?: ReturnType<typeof setTimeout>;
   private retryCount = 0;
+  private connectionStartMs = 0;
   private wasInterrupted = false;
   private isStarted = false;
   private isConnecting = false;
@@ -52,6 +55,7 @@ export class RealtimeClient {
     // A second `connect()` during the handshake would repeat it on the same transport.
     if (this.socket.connected || this.isConnecting) return;
     this.isConnecting = true;
+    this.connectionStartMs = Date.now();
     this.socket.connect();
   }
 
@@ -103,7 +107,8 @@ export class RealtimeClient {
     await Promise.all(subscriptions.map(({ channel }) => this.joinChannel(channel)));
     if (!this.socket.connected) return;
     this.retryCount = 0;
-    if (this.wasInterrupted) this.callbacks.onReconnect();
+    const wasSlow = Date.now() - this.connectionStartMs > MAX_FIRST_CONNECTION_TIME_MS;
+    if (this.wasInterrupted || wasSlow) this.callbacks.onReconnect();
     else for (const { onJoin } of subscriptions) onJoin?.();
     this.wasInterrupted = false;
   }

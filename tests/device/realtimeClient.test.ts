@@ -94,3 +94,16 @@ it('leaves a connection attempt running when an earlier join times out', async (
 
   expect(socket.disconnect).not.toHaveBeenCalled();
 });
+
+it('asks for a refetch after a slow first connection', async () => {
+  const socket = new ScriptedSocket();
+  const onReconnect = jest.fn();
+  jest
+    .spyOn(socket, 'connect')
+    .mockImplementationOnce(() => setTimeout(() => socket.connect(), 10_000));
+
+  new RealtimeClient(socket, { onReconnect }).start();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(onReconnect).toHaveBeenCalledTimes(1);
+});
