@@ -46,7 +46,7 @@ function createSplitSerializer(storage: AccountStorage) {
   /** Query data is immutable, so identity tells whether it has changed. */
   const savedDataByHash = new Map<string, unknown>();
 
-  async function serialize(client: PersistedClient): Promise<string> {
+  async function serializeClient(client: PersistedClient): Promise<string> {
     const { queries } = client.clientState;
     for (const savedHash of [...savedDataByHash.keys()]) {
       if (queries.some(({ queryHash }) => queryHash === savedHash)) continue;
@@ -69,13 +69,13 @@ function createSplitSerializer(storage: AccountStorage) {
     return data === undefined ? [] : [{ ...entry, state: { ...entry.state, data } }];
   }
 
-  async function deserialize(text: string): Promise<PersistedClient> {
+  async function deserializeClient(text: string): Promise<PersistedClient> {
     const index: PersistedClient = JSON.parse(text);
     const queries = await Promise.all(index.clientState.queries.map(restoreQuery));
     return replaceQueries(index, queries.flat());
   }
 
-  return { serialize, deserialize };
+  return { serialize: serializeClient, deserialize: deserializeClient };
 }
 
 /** When storage is full, gives up the event data fetched longest ago, never the profile or events. */

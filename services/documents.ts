@@ -1,12 +1,12 @@
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
-import { compareStrings } from '@/utils/collections';
+import { compareIgnoringCase } from '@/utils/collections';
 import { defineEventCollection } from './eventCollection';
 
 type Document = ApiSchema<'Document'>;
 
 function compareDocuments(left: Document, right: Document): number {
-  return compareStrings(left.title.toLowerCase(), right.title.toLowerCase());
+  return compareIgnoringCase(left.title, right.title);
 }
 
 const documentCollection = defineEventCollection<Document, ApiSchema<'DocumentInput'>>({

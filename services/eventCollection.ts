@@ -6,7 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import type { SocketMessages } from '@/api/types';
-import { removeById, upsertById } from '@/utils/collections';
+import { findById, removeById, upsertById } from '@/utils/collections';
 import { MINUTE_MS } from '@/utils/time';
 import { patchQueryData, PERSISTED_QUERY_OPTIONS } from './queryCache';
 
@@ -72,7 +72,7 @@ export function defineEventCollection<Item extends { id: string; eventId: string
   function useItem(eventId: string, itemId: string | undefined) {
     return useQuery({
       ...getQuery(eventId),
-      select: (items) => items.find(({ id }) => id === itemId) ?? null,
+      select: (items) => findById(items, itemId),
     });
   }
 

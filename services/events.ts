@@ -9,7 +9,7 @@ import { useEffect } from 'react';
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { useRealtimeClient, useSocketMessage } from '@/context/RealtimeContext';
-import { removeById, upsertById } from '@/utils/collections';
+import { findById, removeById, upsertById } from '@/utils/collections';
 import { patchQueryData, PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 type Event = ApiSchema<'Event'>;
@@ -42,7 +42,7 @@ export function useEvents() {
 export function useEvent(eventId: string | undefined) {
   return useQuery({
     ...eventsQuery,
-    select: (events) => events.find(({ id }) => id === eventId) ?? null,
+    select: (events) => findById(events, eventId),
   });
 }
 

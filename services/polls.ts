@@ -9,7 +9,7 @@ import { requestApi } from '@/api/client';
 import { hasErrorCode } from '@/api/requestError';
 import type { ApiBody, ApiSchema, SocketMessages } from '@/api/types';
 import { useChannel, useSocketMessage } from '@/context/RealtimeContext';
-import { compareStrings, removeById, upsertById } from '@/utils/collections';
+import { compareStrings, findById, removeById, upsertById } from '@/utils/collections';
 import { patchQueryData } from './queryCache';
 
 type Poll = ApiSchema<'Poll'>;
@@ -94,7 +94,7 @@ export function useEventPolls(eventId: string) {
 export function usePoll(eventId: string, pollId: string | undefined) {
   return useQuery({
     ...getEventPollsQuery(eventId),
-    select: (polls) => polls.find(({ id }) => id === pollId) ?? null,
+    select: (polls) => findById(polls, pollId),
   });
 }
 

@@ -8,7 +8,7 @@ import {
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { useSocketMessage } from '@/context/RealtimeContext';
-import { removeById, upsertById } from '@/utils/collections';
+import { findById, removeById, upsertById } from '@/utils/collections';
 import { compareSessions } from '@/utils/schedule';
 import { patchQueryData, PERSISTED_QUERY_OPTIONS } from './queryCache';
 import { compareSpeakers, getSpeakersQuery } from './speakers';
@@ -31,7 +31,7 @@ export function useSessions(eventId: string) {
 export function useSession(eventId: string, sessionId: string) {
   return useQuery({
     ...getSessionsQuery(eventId),
-    select: (sessions) => sessions.find(({ id }) => id === sessionId) ?? null,
+    select: (sessions) => findById(sessions, sessionId),
   });
 }
 

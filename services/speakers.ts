@@ -2,15 +2,14 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/r
 import { useMemo } from 'react';
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
-import { compareStrings } from '@/utils/collections';
+import { compareIgnoringCase, findById } from '@/utils/collections';
 import { PERSISTED_QUERY_OPTIONS } from './queryCache';
 
 type Speaker = ApiSchema<'Speaker'>;
 
 export function compareSpeakers(left: Speaker, right: Speaker): number {
   return (
-    Number(right.featured) - Number(left.featured) ||
-    compareStrings(left.name.toLowerCase(), right.name.toLowerCase())
+    Number(right.featured) - Number(left.featured) || compareIgnoringCase(left.name, right.name)
   );
 }
 
@@ -31,7 +30,7 @@ export function useSpeakers(eventId: string) {
 export function useSpeaker(eventId: string, speakerId: string | undefined) {
   return useQuery({
     ...getSpeakersQuery(eventId),
-    select: (speakers) => speakers.find(({ id }) => id === speakerId) ?? null,
+    select: (speakers) => findById(speakers, speakerId),
   });
 }
 

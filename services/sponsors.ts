@@ -1,7 +1,7 @@
 import { requestApi } from '@/api/client';
 import type { ApiSchema } from '@/api/types';
 import { SPONSOR_TIER_LABELS } from '@/constants/content';
-import { compareStrings } from '@/utils/collections';
+import { compareIgnoringCase } from '@/utils/collections';
 import { defineEventCollection } from './eventCollection';
 
 type Sponsor = ApiSchema<'Sponsor'>;
@@ -11,7 +11,7 @@ const TIER_ORDER = Object.keys(SPONSOR_TIER_LABELS);
 function compareSponsors(left: Sponsor, right: Sponsor): number {
   return (
     TIER_ORDER.indexOf(left.tier) - TIER_ORDER.indexOf(right.tier) ||
-    compareStrings(left.name.toLowerCase(), right.name.toLowerCase())
+    compareIgnoringCase(left.name, right.name)
   );
 }
 

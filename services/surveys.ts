@@ -2,7 +2,7 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/r
 import { requestApi } from '@/api/client';
 import { hasErrorCode } from '@/api/requestError';
 import type { ApiSchema } from '@/api/types';
-import { removeById, upsertById } from '@/utils/collections';
+import { findById, removeById, upsertById } from '@/utils/collections';
 import { patchQueryData } from './queryCache';
 
 type Survey = ApiSchema<'Survey'>;
@@ -31,7 +31,7 @@ export function useSurveys(eventId: string) {
 export function useSurvey(eventId: string, surveyId: string | undefined) {
   return useQuery({
     ...getSurveysQuery(eventId),
-    select: (surveys) => surveys.find(({ id }) => id === surveyId) ?? null,
+    select: (surveys) => findById(surveys, surveyId),
   });
 }
 

@@ -7,7 +7,7 @@ import { FakePushGateway } from '@/dev/standIns/fakePushGateway';
 import { fixedSignInGateway } from '@/dev/standIns/fixedSignInGateway';
 import { ScriptedSocket } from '@/dev/standIns/scriptedSocket';
 
-export const PICKED_FILE = { uri: 'file:///picked', name: 'picked', mimeType: 'image/jpeg' };
+const PICKED_FILE = { uri: 'file:///picked', name: 'picked', mimeType: 'image/jpeg' };
 
 function createFakeSecureStorage() {
   const items = new Map();
