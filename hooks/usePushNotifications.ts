@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { NotificationTarget } from '@/adapters/localNotifier';
 import { getAdapters } from '@/adapters/registry';
@@ -33,7 +33,8 @@ export function usePushNotifications(): void {
   const handleNotification = useEffectEvent(async (notification: ApiSchema<'Notification'>) => {
     addFeedItem(queryClient, notification);
     const alert = claimAlert(notification);
-    if (!alert) return;
+    // The celebration already shows a completed challenge to a member who has the app open.
+    if (!alert || (notification.kind === 'challenge' && focusManager.isFocused())) return;
     if ((await localNotifier.getPermission()) === 'granted') await localNotifier.schedule(alert);
     else showToast('info', alert.title, alert.body, () => setOpenedTarget(alert.target));
   });

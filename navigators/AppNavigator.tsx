@@ -66,11 +66,11 @@ export function AppNavigator() {
       linking={profile.isProfileComplete ? linking : undefined}
       documentTitle={{ enabled: false }}
     >
-      <CoreListeners />
-      <ContentListeners />
-      <NetworkingListeners />
       {/* Sheets render in this host, where they can reach the query cache and navigation. */}
       <Portal.Host>
+        <CoreListeners />
+        <ContentListeners />
+        <NetworkingListeners />
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {profile.isProfileComplete ? (
             memberScreens

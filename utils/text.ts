@@ -19,8 +19,8 @@ export function countCodePoints(text: string): number {
 }
 
 export function getInitials(name: string): string {
-  // A word that ends in a period is a title or a middle initial, such as "Dr.".
-  const words = name.split(/\s+/).filter((word) => !word.endsWith('.'));
+  // Skips titles and middle initials, which end in a period, and generational suffixes.
+  const words = name.split(/\s+/).filter((word) => !/\.$|^(Jr|Sr|II|III|IV)$/.test(word));
   const initials = words.flatMap((word) => /\p{L}/u.exec(word) ?? []);
   const [first = '', ...rest] = initials;
   return `${first}${rest.pop() ?? ''}`.toUpperCase();

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useTheme } from '@/context/ThemeContext';
 import { useCurrentTime, useDeviceTimeZone } from '@/store/deviceTime';
 import { joinMetadata } from '@/utils/text';
-import { formatDuration, formatEndTime, getTimeStatus, HOUR_MS } from '@/utils/time';
+import { formatDuration, formatEndTime, formatTime, getTimeStatus, HOUR_MS } from '@/utils/time';
 import { getSessionTags, SessionTags } from './SessionTags';
 import { StarButton } from './StarButton';
 
@@ -36,7 +36,13 @@ export const SessionCard = memo(function SessionCard({
       : formatDuration(durationMs);
   const metadata = joinMetadata(lengthText, session.room, speakerNames);
   const tags = getSessionTags(session, isLive);
-  const labelParts = [session.title, metadata, ...tags.map(({ label }) => label), overlapMessage];
+  const labelParts = [
+    session.title,
+    formatTime(session.startsAt, timeZone),
+    metadata,
+    ...tags.map(({ label }) => label),
+    overlapMessage,
+  ];
 
   return (
     <View>

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { ApiSchema } from '@/api/types';
 import { Touchable } from '@/components/buttons/Touchable';
-import { Icon } from '@/components/ui/Icon';
+import { StarIcon } from '@/components/ui/StarIcon';
 import { useTheme } from '@/context/ThemeContext';
 import { useSessionStar } from '@/services/agenda';
 import { playHaptic } from '@/utils/haptics';
@@ -37,16 +36,7 @@ export function StarButton({ session }: { session: ApiSchema<'Session'> }) {
       style={tw`h-11 w-11 items-center justify-center`}
     >
       <Animated.View style={scaleStyle}>
-        {isStarred && (
-          <View style={tw`absolute`}>
-            <Icon name="star" size={STAR_SIZE} color="tertiaryFixed" />
-          </View>
-        )}
-        <Icon
-          name="star-outline"
-          size={STAR_SIZE}
-          color={isStarred ? 'tertiary' : 'onSurfaceVariant'}
-        />
+        <StarIcon isFilled={isStarred} size={STAR_SIZE} />
       </Animated.View>
     </Touchable>
   );

@@ -21,8 +21,8 @@ export function createNotification(payload = {}, fields = {}) {
   return {
     id: 'notification-1',
     eventId: EVENT.id,
-    kind: 'challenge',
-    payload: { title: 'You earned 50 points', body: 'Nice work.', ...payload },
+    kind: 'connection',
+    payload: { title: 'Andre accepted your request', body: 'You are connected.', ...payload },
     createdAt: FIXTURE_TIME,
     readAt: null,
     ...fields,
