@@ -82,7 +82,13 @@ export function DrawingStage(props: DrawingStageProps) {
       <AppText variant="overline" color="onBrandVariant">
         The prize
       </AppText>
-      <AppText variant="title" color="onBrand" role="heading" style={tw`text-center`}>
+      <AppText
+        variant="title"
+        color="onBrand"
+        role="heading"
+        numberOfLines={3}
+        style={tw`text-center`}
+      >
         {drawing.prize}
       </AppText>
       <View aria-live="polite" style={tw`grow justify-center py-6`}>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { ApiSchema } from '@/api/types';
 import { SegmentedControl } from '@/components/buttons/SegmentedControl';
@@ -113,9 +113,11 @@ interface ImportPreviewProps {
   report: ImportReport;
   timeZone: string;
   header: ReactElement;
+  /** Import options, shown below the summary. */
+  children: ReactNode;
 }
 
-export function ImportPreview({ report, timeZone, header }: ImportPreviewProps) {
+export function ImportPreview({ report, timeZone, header, children }: ImportPreviewProps) {
   const rowsBySection = listSectionRows(report, timeZone);
   const sections = (Object.keys(SECTION_LABELS) as Section[]).filter(
     (name) => rowsBySection[name].length > 0,
@@ -129,6 +131,7 @@ export function ImportPreview({ report, timeZone, header }: ImportPreviewProps) 
         <>
           {header}
           <ImportSummary report={report} />
+          {children}
           {sections.length > 1 && (
             <SegmentedControl
               label="Preview"

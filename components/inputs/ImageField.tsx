@@ -17,6 +17,8 @@ import { UploadFailureNotice } from './UploadFailureNotice';
 
 const SHAPES = {
   portrait: { isSquare: true, maxEdgePixels: 1024, frameClasses: 'h-24 w-24 rounded-full' },
+  // Shown whole: cropping would cut off a wordmark.
+  logo: { isSquare: false, maxEdgePixels: 1024, frameClasses: 'h-24 w-24 rounded-3xl' },
   wide: { isSquare: false, maxEdgePixels: 3072, frameClasses: 'h-24 w-32 rounded-2xl' },
 };
 
@@ -42,6 +44,7 @@ export function ImageField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const upload = useMediaUpload(purpose, eventId);
   const { frameClasses, ...pickOptions } = SHAPES[shape];
+  const contentFit = shape === 'logo' ? 'contain' : 'cover';
   const noun = frameProps.label.toLowerCase();
 
   function uploadFile(file: LocalFile | undefined) {
@@ -68,18 +71,26 @@ export function ImageField<Values extends FieldValues>({
             frameClasses,
           )}
         >
-          <Icon
-            name={shape === 'portrait' ? 'camera-outline' : 'image-outline'}
-            size={32}
-            color="onSurfaceVariant"
-          />
+          {!field.value && (
+            <Icon
+              name={shape === 'portrait' ? 'camera-outline' : 'image-outline'}
+              size={32}
+              color="onSurfaceVariant"
+            />
+          )}
           {field.value && (
-            <RemoteImage url={field.value} isThumbnail style={tw`absolute inset-0`} />
+            <RemoteImage
+              url={field.value}
+              isThumbnail
+              contentFit={contentFit}
+              style={tw`absolute inset-0`}
+            />
           )}
           {upload.isPending && (
             <Image
               source={upload.variables.uri}
               accessibilityLabel=""
+              contentFit={contentFit}
               style={tw`absolute inset-0`}
             />
           )}

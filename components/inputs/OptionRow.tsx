@@ -4,6 +4,11 @@ import { TouchableCard } from '@/components/ui/Card';
 import { Icon, IconDisc, type IconName } from '@/components/ui/Icon';
 import { useTheme } from '@/context/ThemeContext';
 
+const MARK_ICONS = {
+  radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+} as const;
+
 interface OptionRowProps {
   label: string;
   description?: string;
@@ -39,7 +44,7 @@ export function OptionRow({
         {!!description && <AppText variant="metadata">{description}</AppText>}
       </View>
       <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        name={MARK_ICONS[role][isSelected ? 'on' : 'off']}
         size={22}
         color={isSelected ? 'primary' : 'outline'}
       />

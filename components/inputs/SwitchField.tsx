@@ -22,6 +22,7 @@ export function SwitchField<Values extends FieldValues>({
           value={field.value}
           onValueChange={field.onChange}
           color={colors.primary}
+          trackColor={{ false: colors.outline, true: colors.primaryFixed }}
         />
       }
     />

@@ -55,6 +55,7 @@ export function ConsoleChallengesScreen({
           title={challenge.title}
           subtitle={describeChallenge(challenge)}
           trailing={<PointsTag points={challenge.points} />}
+          trailingIcon={null}
           onPress={() =>
             navigation.navigate('ChallengeForm', { eventId, challengeId: challenge.id })
           }

@@ -60,8 +60,8 @@ export function ConsoleExportsScreen({ route }: StackScreenProps<'ConsoleExports
                 format="csv"
                 path={`/surveys/${item.id}/exports/answers`}
                 icon="clipboard-outline"
-                title={item.title}
-                subtitle={getSessionTitle(item.sessionId)}
+                title={getSessionTitle(item.sessionId) ?? item.title}
+                subtitle={item.sessionId ? item.title : undefined}
                 fileTitle={joinMetadata(item.title, getSessionTitle(item.sessionId))}
               />
             )}

@@ -16,10 +16,10 @@ export function ConsoleSurveysScreen({ navigation, route }: StackScreenProps<'Co
       getSearchText={({ title, sessionId }) => `${title} ${getSessionTitle(sessionId) ?? ''}`}
       renderItem={({ id: surveyId, title, sessionId, responseCount }) => (
         <ListRow
-          title={title}
+          title={getSessionTitle(sessionId) ?? title}
           subtitle={joinMetadata(
             formatCount(responseCount ?? 0, 'response'),
-            getSessionTitle(sessionId),
+            sessionId !== null && title,
           )}
           onPress={() => navigation.navigate('SurveyForm', { eventId, surveyId })}
           action={

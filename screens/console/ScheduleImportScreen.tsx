@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { AppButton } from '@/components/buttons/AppButton';
 import { DownloadRow } from '@/components/console/DownloadRow';
 import { ImportPreview } from '@/components/console/ImportPreview';
@@ -66,11 +67,13 @@ export function ScheduleImportScreen({ navigation, route }: StackScreenProps<'Sc
               onRetry={() => preview.mutate(preview.variables)}
             />
           )}
-          <EmptyState
-            icon="grid-outline"
-            title="Bring your spreadsheet"
-            message="A CSV or Excel file, your own or from Whova, Guidebook or Sched. You see a preview before anything changes."
-          />
+          <View>
+            <EmptyState
+              icon="grid-outline"
+              title="Bring your spreadsheet"
+              message="A CSV or Excel file, your own or from Whova, Guidebook or Sched. You see a preview before anything changes."
+            />
+          </View>
           <DownloadRow
             icon="document-outline"
             tone="secondary"
@@ -101,25 +104,13 @@ export function ScheduleImportScreen({ navigation, route }: StackScreenProps<'Sc
   }
 
   const footer = (
-    <>
-      {missingCount > 0 && (
-        <OptionRow
-          role="checkbox"
-          label={`Cancel ${formatCount(missingCount, 'session')} not in the file`}
-          isSelected={cancelMissing}
-          onPress={() => setCancelMissing(!cancelMissing)}
-        />
-      )}
-      <AppButton
-        size="large"
-        label={
-          changeCount > 0 ? `Import ${formatCount(changeCount, 'change')}` : 'Nothing to import'
-        }
-        isPending={importSchedule.isPending}
-        isDisabled={!isOnline || changeCount === 0}
-        onPress={confirmImport}
-      />
-    </>
+    <AppButton
+      size="large"
+      label={changeCount > 0 ? `Import ${formatCount(changeCount, 'change')}` : 'Nothing to import'}
+      isPending={importSchedule.isPending}
+      isDisabled={!isOnline || changeCount === 0}
+      onPress={confirmImport}
+    />
   );
 
   return (
@@ -135,7 +126,16 @@ export function ScheduleImportScreen({ navigation, route }: StackScreenProps<'Sc
             action={<AppButton size="small" variant="tonal" label="Replace" onPress={pickFile} />}
           />
         }
-      />
+      >
+        {missingCount > 0 && (
+          <OptionRow
+            role="checkbox"
+            label={`Cancel ${formatCount(missingCount, 'session')} not in the file`}
+            isSelected={cancelMissing}
+            onPress={() => setCancelMissing(!cancelMissing)}
+          />
+        )}
+      </ImportPreview>
     </Screen>
   );
 }

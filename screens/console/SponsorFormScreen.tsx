@@ -47,7 +47,7 @@ function SponsorForm({ eventId, sponsor }: { eventId: string; sponsor?: ApiSchem
         hint="A square logo looks best."
         purpose="sponsor_logo"
         eventId={eventId}
-        shape="wide"
+        shape="logo"
       />
       <TextField control={control} name="description" label="Description" isOptional multiline />
       <SponsorLinksField control={control} />
