@@ -7,15 +7,24 @@ import { formatEventSummary } from '@/utils/events';
 import { CheckInTag } from './CheckInTag';
 import { EventBanner } from './EventBanner';
 
+/** A longer name takes the banner's whole width, in smaller type. */
+const MAX_SHORT_NAME_LENGTH = 36;
+
 export function EventHero({ event }: { event: ApiSchema<'Event'> }) {
   const { tw } = useTheme();
+  const isLongName = event.name.length > MAX_SHORT_NAME_LENGTH;
   return (
     <EventBanner bannerUrl={event.bannerUrl} style={tw`min-h-42 justify-end rounded-[28px]`}>
-      <View style={tw`w-[74%] gap-1.5 p-5 pr-0`}>
+      <View style={tw.style('gap-1.5 p-5', !isLongName && 'w-[74%] pr-0')}>
         <TagRow>
           <CheckInTag registration={event.registration} />
         </TagRow>
-        <AppText variant="title" color="onBrand" role="heading" numberOfLines={4}>
+        <AppText
+          variant={isLongName ? 'heading' : 'title'}
+          color="onBrand"
+          role="heading"
+          numberOfLines={4}
+        >
           {event.name}
         </AppText>
         <AppText variant="metadata" color="onBrandVariant" numberOfLines={2}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { SkeletonGroup, SkeletonRows } from '@/components/ui/Skeleton';
 import { useTheme } from '@/context/ThemeContext';
 import { useAgenda } from '@/services/agenda';
 import { useSessions } from '@/services/sessions';
@@ -18,8 +19,15 @@ export function UpNextCard({ eventId }: { eventId: string }) {
   const navigation = useNavigation();
   const nowMs = useCurrentTime();
   const timeZone = useDeviceTimeZone();
-  const sessions = useSessions(eventId).data ?? [];
+  const { data: sessions = [], isLoading } = useSessions(eventId);
   const session = findUpNextSession(sessions, new Set(useAgenda(eventId).data), nowMs);
+  // The skeleton reserves the card's height, so that the tiles below it do not move.
+  if (isLoading)
+    return (
+      <SkeletonGroup hasGutter={false}>
+        <SkeletonRows rowCount={1} hasAvatar={false} />
+      </SkeletonGroup>
+    );
   if (!session) return null;
 
   const remainingMs = Date.parse(session.startsAt) - nowMs;

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppButton } from '@/components/buttons/AppButton';
 import type { Tone } from '@/constants/palette';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { AppText } from './AppText';
 import { IconDisc, type IconName } from './Icon';
 
@@ -18,24 +19,26 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone, action, isCompact }: EmptyStateProps) {
   const { tw } = useTheme();
+  // At full size the action would be cut off on a short screen.
+  const isSmall = useIsShortScreen() || isCompact;
   return (
     <View
-      style={tw.style('grow items-center justify-center gap-2 px-5', isCompact ? 'py-6' : 'py-12')}
+      style={tw.style('grow items-center justify-center gap-2 px-5', isSmall ? 'py-6' : 'py-12')}
     >
       <View
         style={tw.style(
           'mb-2 rounded-full border border-outlineVariant bg-surface',
-          isCompact ? 'p-4' : 'p-8',
+          isSmall ? 'p-4' : 'p-8',
         )}
       >
-        <IconDisc name={icon} tone={tone} size={isCompact ? 56 : 96} />
+        <IconDisc name={icon} tone={tone} size={isSmall ? 56 : 96} />
       </View>
-      <AppText variant={isCompact ? 'subheading' : 'title'} role="heading" style={tw`text-center`}>
+      <AppText variant={isSmall ? 'subheading' : 'title'} role="heading" style={tw`text-center`}>
         {title}
       </AppText>
       <AppText
         color="onSurfaceVariant"
-        style={tw.style('max-w-80 text-center', !isCompact && 'text-[15px]')}
+        style={tw.style('max-w-80 text-center', !isSmall && 'text-[15px]')}
       >
         {message}
       </AppText>

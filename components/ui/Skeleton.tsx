@@ -12,7 +12,7 @@ import { Card } from './Card';
 /** A grey shape. `classes` sets its size and, optionally, its radius. */
 export function SkeletonBlock({ classes }: { classes: string }) {
   const { tw } = useTheme();
-  return <View style={tw.style('rounded-lg bg-surfaceVariant', classes)} />;
+  return <View style={tw.style('rounded-lg bg-outlineVariant', classes)} />;
 }
 
 /** Pulses its blocks together, and tells screen readers that content is loading. */
@@ -63,6 +63,24 @@ export function ListSkeleton({ hasAvatar }: { hasAvatar?: boolean }) {
   return (
     <SkeletonGroup>
       <SkeletonRows rowCount={7} hasAvatar={hasAvatar} />
+    </SkeletonGroup>
+  );
+}
+
+/** Cards that have a picture above their title. `imageClasses` sets the picture's size. */
+export function ImageCardsSkeleton({ imageClasses }: { imageClasses: string }) {
+  const { tw } = useTheme();
+  return (
+    <SkeletonGroup>
+      {[0, 1].map((index) => (
+        <Card key={index} style={tw`overflow-hidden rounded-3xl p-0`}>
+          <SkeletonBlock classes={`rounded-none ${imageClasses}`} />
+          <View style={tw`gap-2.5 p-4`}>
+            <SkeletonBlock classes="h-5 w-3/5" />
+            <SkeletonBlock classes="h-4 w-2/5" />
+          </View>
+        </Card>
+      ))}
     </SkeletonGroup>
   );
 }

@@ -22,7 +22,7 @@ for (const definition of ROUTE_DEFINITIONS) {
     await routeApiReads(page, failRequest, exemptPaths);
     await Promise.all(pendingRoutes.map(failRequest));
     await waitUntilLoaded(page);
-    await saveScreenshots(page, name, 'error');
+    await saveScreenshots(page, name, 'error', ['light', 'dark', 'narrow']);
 
     await routeApiReads(page, emptyLists, exemptPaths);
     // The app refetches failed queries when it comes back online.

@@ -10,18 +10,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
+import { ImageCardsSkeleton } from '@/components/ui/Skeleton';
 import { useTheme } from '@/context/ThemeContext';
 import type { StackScreenProps } from '@/navigators/types';
 import { usePages } from '@/services/pages';
 import { getExcerpt } from '@/utils/pages';
-
-const SKELETON = (
-  <SkeletonGroup>
-    <SkeletonBlock classes="h-80 rounded-3xl" />
-    <SkeletonBlock classes="h-80 rounded-3xl" />
-  </SkeletonGroup>
-);
 
 function MapCard({
   page: { id, eventId, title, body, imageUrl },
@@ -65,7 +58,10 @@ function MapCard({
 export function MapsScreen({ route }: StackScreenProps<'Maps'>) {
   return (
     <Screen title="Maps">
-      <QueryContent query={usePages(route.params.eventId)} skeleton={SKELETON}>
+      <QueryContent
+        query={usePages(route.params.eventId)}
+        skeleton={<ImageCardsSkeleton imageClasses="h-64" />}
+      >
         {(pages) => (
           <CardList
             data={pages.filter(({ kind }) => kind === 'map')}

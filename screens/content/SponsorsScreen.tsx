@@ -30,9 +30,11 @@ function SponsorCard({ sponsor, onPress }: { sponsor: ApiSchema<'Sponsor'>; onPr
     <TouchableCard label={name} onPress={onPress} style={tw`gap-3 rounded-3xl`}>
       <View style={tw`flex-row items-center gap-4`}>
         <SponsorLogo sponsor={sponsor} size={64} />
-        <AppText variant="heading" numberOfLines={2} style={tw`flex-1`}>
-          {name}
-        </AppText>
+        <View style={tw`flex-1`}>
+          <AppText variant="heading" numberOfLines={2}>
+            {name}
+          </AppText>
+        </View>
         <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />
       </View>
       {description !== '' && (

@@ -1,4 +1,5 @@
 import { IconAction } from '@/components/buttons/IconAction';
+import { CheckInPrompt } from '@/components/events/CheckInPrompt';
 import { EventHero } from '@/components/events/EventHero';
 import { EventTiles, isAttendingRemotely } from '@/components/events/EventTiles';
 import { LiveStreamCard } from '@/components/events/LiveStreamCard';
@@ -56,6 +57,7 @@ export function EventHomeScreen({ navigation, route }: EventTabProps<'Home'>) {
         {(event) => (
           <ScrollContent>
             <EventHero event={event} />
+            <CheckInPrompt event={event} />
             <LatestAnnouncement eventId={eventId} />
             {isAttendingRemotely(event) && <LiveStreamCard eventId={eventId} />}
             <UpNextCard eventId={eventId} />

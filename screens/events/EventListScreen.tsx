@@ -7,7 +7,7 @@ import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
+import { ImageCardsSkeleton } from '@/components/ui/Skeleton';
 import { useTheme } from '@/context/ThemeContext';
 import type { StackScreenProps } from '@/navigators/types';
 import { useEvents } from '@/services/events';
@@ -16,12 +16,7 @@ import { useCurrentTime } from '@/store/deviceTime';
 import { sortEvents } from '@/utils/events';
 
 export function EventListSkeleton() {
-  return (
-    <SkeletonGroup>
-      <SkeletonBlock classes="h-60 rounded-3xl" />
-      <SkeletonBlock classes="h-60 rounded-3xl" />
-    </SkeletonGroup>
-  );
+  return <ImageCardsSkeleton imageClasses="h-34" />;
 }
 
 export function EventListScreen({ navigation }: StackScreenProps<'EventList'>) {

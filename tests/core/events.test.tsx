@@ -74,6 +74,15 @@ describe('Event Home', () => {
     expect(await screen.findByText('Virtual room')).toBeOnTheScreen();
   });
 
+  it('leads a member who has not checked in to his badge', async () => {
+    const event = { ...EVENT, registration: { ...REGISTRATION, checkedInAt: null } };
+    await renderTab('Home', { fixtures: { listEvents: { items: [event] }, getEvent: event } });
+
+    await pressControl(/^Check in when you arrive/);
+
+    expect(await screen.findByText('Badge code')).toBeOnTheScreen();
+  });
+
   it('says so when staff delete the event', async () => {
     const { emitMessage } = await renderTab('Home');
     await screen.findByText('Checked in');

@@ -110,6 +110,15 @@ export const networkingDefinitions = [
   { name: 'scan-badge', login: NEW_MEMBER, interact: showScanResult('badge') },
   { name: 'scan-challenge', login: NEW_MEMBER, interact: showScanResult('challenge') },
   { name: 'scan-not-found', login: NEW_MEMBER, interact: showScanResult('unknown') },
+  {
+    name: 'event-home-before-check-in',
+    login: NEW_MEMBER,
+    async interact(page, { user }) {
+      const { event } = await joinTemporaryEvent(user, false);
+      await openScreen(page, 'EventTabs', { eventId: event.id });
+      await page.getByText('Not checked in').waitFor();
+    },
+  },
   { name: 'badge-request', login: NEW_MEMBER, interact: showBadgeRequest },
   {
     name: 'challenge-celebration',
