@@ -3,9 +3,8 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { View } from 'react-native';
 import type { ApiSchema } from '@/api/types';
 import { PollList } from '@/components/polls/PollList';
-import { PostCard } from '@/components/posts/PostCard';
 import { PostMenu } from '@/components/posts/PostMenu';
-import { UpvotePill } from '@/components/posts/UpvotePill';
+import { QuestionCard } from '@/components/posts/QuestionCard';
 import { SessionFeedback } from '@/components/surveys/SessionFeedback';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -56,21 +55,6 @@ export function ActivityList({ activity, header, listRef }: ActivityListProps) {
   const toggleUpvote = useToggleUpvote(session);
   const [menuPost, setMenuPost] = useState<Post>();
 
-  function renderQuestion({ item: question }: { item: ApiSchema<'Question'> }) {
-    const post: Post = { ...question, kind: 'question' };
-    return (
-      <PostCard
-        post={post}
-        onOpenMenu={() => setMenuPost(post)}
-        accessory={
-          question.status !== 'hidden' && (
-            <UpvotePill question={question} onToggle={() => toggleUpvote.mutate(question)} />
-          )
-        }
-      />
-    );
-  }
-
   return (
     // Android cancels a touch when it becomes a scroll, so the drag events lock as well.
     <View
@@ -83,7 +67,13 @@ export function ActivityList({ activity, header, listRef }: ActivityListProps) {
         ref={listRef}
         data={tab === 'questions' ? orderedItems : []}
         keyExtractor={({ id }) => id}
-        renderItem={renderQuestion}
+        renderItem={({ item }) => (
+          <QuestionCard
+            question={item}
+            onOpenMenu={setMenuPost}
+            onToggleUpvote={toggleUpvote.mutate}
+          />
+        )}
         ListHeaderComponent={header ?? <View />}
         ListEmptyComponent={<TabContent activity={activity} />}
         onScrollBeginDrag={lockOrder}

@@ -3,6 +3,7 @@ import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/ui/AppText';
 import { useTheme } from '@/context/ThemeContext';
 import type { ActivityTab, SessionActivity } from '@/hooks/useSessionActivity';
+import { useEvent } from '@/services/events';
 
 const TABS: { value: ActivityTab; label: string }[] = [
   { value: 'questions', label: 'Q&A' },
@@ -17,13 +18,16 @@ interface ActivityTabsProps {
 
 /** Underlined tabs. Polls has a dot while a live poll waits for the member's vote. */
 export function ActivityTabs({
-  activity: { tab, setTab, pollsQuery },
+  activity: { session, tab, setTab, pollsQuery },
   onPress,
 }: ActivityTabsProps) {
   const { tw } = useTheme();
-  const isVoteDue = pollsQuery.data?.some(
-    ({ status, votedOptionIndex }) => status === 'live' && votedOptionIndex === null,
-  );
+  const canVote = !!useEvent(session.eventId).data?.registration;
+  const isVoteDue =
+    canVote &&
+    pollsQuery.data?.some(
+      ({ status, votedOptionIndex }) => status === 'live' && votedOptionIndex === null,
+    );
   return (
     <View role="tablist" aria-label="Take part" style={tw`flex-row border-b border-outlineVariant`}>
       {TABS.map(({ value, label }) => {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import type { ApiSchema } from '@/api/types';
 import { AppButton } from '@/components/buttons/AppButton';
 import { Tag, type TagProps } from '@/components/ui/Tag';
@@ -65,7 +66,8 @@ function RequestActions({ eventId, attendee, isGrouped }: AttendeeRowProps) {
   );
 }
 
-export function AttendeeRow(props: AttendeeRowProps) {
+/** Memoized, so that typing in the search field does not render the rows. */
+export const AttendeeRow = memo(function AttendeeRow(props: AttendeeRowProps) {
   const { eventId, attendee, isGrouped } = props;
   const navigation = useNavigation();
   const status = attendee.connectionStatus;
@@ -83,4 +85,4 @@ export function AttendeeRow(props: AttendeeRowProps) {
       onPress={() => navigation.navigate('AttendeeProfile', { eventId, userId: attendee.id })}
     />
   );
-}
+});

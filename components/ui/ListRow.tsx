@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
 import type { Tone } from '@/constants/palette';
 import { useTheme } from '@/context/ThemeContext';
@@ -7,6 +7,9 @@ import { formatDisplayUrl, openExternalLink } from '@/utils/links';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, IconDisc, type IconName } from './Icon';
+
+/** Below this width, a name has too little room between an avatar and a tag. */
+const MIN_INLINE_TRAILING_WIDTH = 360;
 
 export interface ListRowProps {
   title: string;
@@ -41,6 +44,8 @@ export function ListRow({
   isDisabled,
 }: ListRowProps) {
   const { tw } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isTrailingBelow = !!leading && width / fontScale < MIN_INLINE_TRAILING_WIDTH;
   const contentStyle = tw.style(
     'min-h-[60px] flex-1 flex-row items-center gap-3 px-4 py-3',
     !!action && 'pr-2',
@@ -57,8 +62,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isTrailingBelow && trailing && <View style={tw`mt-1 items-start`}>{trailing}</View>}
       </View>
-      {trailing}
+      {!isTrailingBelow && trailing}
       {onPress && trailingIcon && <Icon name={trailingIcon} size={18} color="onSurfaceVariant" />}
     </>
   );

@@ -27,6 +27,9 @@ for (const definition of DEFINITIONS) {
     const { page, demo } = await openDefinition(openApp, definition);
     await interact?.(page, demo);
     await waitUntilLoaded(page);
+    await expect(
+      page.getByRole('heading', { name: /Not available|That didn't load/ }),
+    ).toBeHidden();
 
     await saveScreenshots(page, name, 'default', ['light']);
     await expectNoAxeViolations(page);

@@ -18,6 +18,8 @@ import { useEvent } from '@/services/events';
 import { useProfile } from '@/services/profile';
 import { formatAffiliation } from '@/utils/members';
 
+const BANNER_ASPECT_RATIO = 3.35;
+
 function MemberBadge({
   event,
   profile,
@@ -44,7 +46,7 @@ function MemberBadge({
       <Card style={tw`overflow-hidden rounded-[28px] p-0`}>
         {!isShortScreen && (
           <>
-            <EventBanner bannerUrl={event.bannerUrl} style={tw`h-26`} />
+            <EventBanner bannerUrl={event.bannerUrl} style={{ aspectRatio: BANNER_ASPECT_RATIO }} />
             <View style={tw`-mb-3 -mt-10 self-center rounded-full bg-surface p-1`}>
               <Avatar name={profile.displayName} photoUrl={profile.photoUrl} size={76} />
             </View>

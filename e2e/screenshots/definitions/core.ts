@@ -1,5 +1,5 @@
 import { chooseFile, fillField, pressControl } from '../../support/app';
-import { NEW_MEMBER } from '../support/screenDefinition';
+import { loadDemo, NEW_MEMBER } from '../support/screenDefinition';
 
 async function getFirstSpeakerParams({ list }) {
   return { speakerId: (await list('speakers'))[0].id };
@@ -22,6 +22,16 @@ export const coreDefinitions = [
       await pressControl(page, 'Join event');
     },
   },
+  {
+    name: 'join-event-hybrid',
+    login: NEW_MEMBER,
+    screen: 'JoinEvent',
+    getParams: async () => ({ code: (await loadDemo('theo')).event.code }),
+    async interact(page) {
+      await pressControl(page, 'Join event');
+      await pressControl(page, /^In person/, 'radio');
+    },
+  },
   { name: 'event-home', tab: 'Home' },
   { name: 'event-home-remote', login: 'jose', tab: 'Home' },
   { name: 'schedule', tab: 'Schedule' },
@@ -35,6 +45,12 @@ export const coreDefinitions = [
   { name: 'speakers', screen: 'Speakers' },
   { name: 'speaker-detail', screen: 'SpeakerDetail', getParams: getFirstSpeakerParams },
   { name: 'me', tab: 'Me' },
+  {
+    name: 'attendance-sheet',
+    login: 'jose',
+    tab: 'Me',
+    interact: (page) => pressControl(page, /^How I attend/),
+  },
   { name: 'account', screen: 'Account' },
   { name: 'profile-edit', screen: 'ProfileEdit' },
   {
