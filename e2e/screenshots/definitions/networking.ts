@@ -116,6 +116,7 @@ export const networkingDefinitions = [
     login: NEW_MEMBER,
     async interact(page, { user }) {
       const { event } = await joinTemporaryEvent(user, false);
+      await page.reload();
       await openScreen(page, 'EventTabs', { eventId: event.id });
       await page.getByText('Not checked in').waitFor();
     },
@@ -142,6 +143,7 @@ export const networkingDefinitions = [
     },
   },
   { name: 'console-check-in', login: 'theo', interact: showScanResult('badge', 'CheckInScanner') },
+  { name: 'console-check-in-denied', login: 'theo', screen: 'CheckInScanner' },
   { name: 'console-members', login: 'theo', screen: 'ConsoleMembers' },
   {
     name: 'console-member',
