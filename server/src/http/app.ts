@@ -8,6 +8,9 @@ import { serializeError } from '../utils/logger.ts';
 import type { Route } from './defineRoute.ts';
 import { ApiError, createErrorHandler } from './errors.ts';
 
+/** A smaller body fits TCP's first window, so compressing it costs CPU and saves no round trip. */
+const MIN_COMPRESSED_BYTES = 8 * 1024;
+
 /** Logs no header and no query string: they hold bearer tokens, OIDC codes and search terms. */
 function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp({
@@ -30,7 +33,8 @@ export function createHttpApp(
   app.disable('x-powered-by');
   // Responses are per user and not cacheable, apart from the few that set their own validators.
   app.disable('etag');
-  app.use(createRequestLogger(context.logger), helmet(), compression({ level: 1 }));
+  app.use(createRequestLogger(context.logger), helmet());
+  app.use(compression({ level: 1, threshold: MIN_COMPRESSED_BYTES }));
   app.use((_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();
