@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import type { ApiSchema } from '@/api/types';
 import { ChapterField } from '@/components/account/ChapterField';
@@ -11,6 +12,7 @@ import { ImageField } from '@/components/inputs/ImageField';
 import { TextField } from '@/components/inputs/TextField';
 import { AppText } from '@/components/ui/AppText';
 import { useSignOut } from '@/hooks/useSignOut';
+import type { StackNavigation } from '@/navigators/types';
 import {
   convertToProfileInput,
   profileFormSchema,
@@ -20,6 +22,7 @@ import { ACCOUNT_DELETION } from '@/services/accountDeletion';
 import { useProfile, useSaveProfile } from '@/services/profile';
 
 function ProfileForm({ profile }: { profile: ApiSchema<'Profile'> }) {
+  const navigation = useNavigation<StackNavigation>();
   const saveProfile = useSaveProfile();
   const { confirmSignOut } = useSignOut();
   const { displayName, photoUrl, chapter, position, interests, socialLinks } = profile;
@@ -44,8 +47,8 @@ function ProfileForm({ profile }: { profile: ApiSchema<'Profile'> }) {
       isTopLevel={isSetup}
       submitLabel="Save profile"
       onSubmit={(values) => saveProfile.mutateAsync(convertToProfileInput(values))}
-      // After setup the navigator replaces this screen by itself.
-      onSubmitted={isSetup ? () => undefined : undefined}
+      // Both return to the Event List; after setup the navigator does so by itself.
+      onSubmitted={() => isSetup || navigation.popToTop()}
       deletion={ACCOUNT_DELETION}
     >
       {isSetup && (

@@ -92,6 +92,14 @@ describe('the profile form', () => {
     ]);
   });
 
+  it('returns to the Event List after an edit', async () => {
+    await renderScreen('Account', { fixtures: { updateProfile: saveProfile } });
+    await pressControl('Edit profile');
+    await pressControl('Save profile');
+
+    expect(await screen.findByRole('button', { name: 'Join with event code' })).toBeOnTheScreen();
+  });
+
   it('keeps what was typed when the save fails', async () => {
     await renderScreen('ProfileEdit', { fixtures: { updateProfile: NETWORK_FAILURE } });
     await fillField('Position', 'Historian');
