@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { FIELD_LIMITS } from '@/api/generated/limits';
 import type { ApiSchema } from '@/api/types';
-import { RATING_LABELS } from '@/constants/liveLabels';
+import { RATING_LABELS } from '@/constants/labels';
 import { createTextRule } from './fields';
 import { optionsRule } from './polls';
 

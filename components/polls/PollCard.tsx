@@ -4,7 +4,7 @@ import type { ApiSchema } from '@/api/types';
 import { AppButton } from '@/components/buttons/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
-import { POLL_STATUS_TAGS } from '@/constants/liveLabels';
+import { POLL_STATUS_TAGS } from '@/constants/labels';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCastVote } from '@/services/polls';

@@ -3,7 +3,7 @@ import type { ApiSchema } from '@/api/types';
 import { AppButton } from '@/components/buttons/AppButton';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
-import { REPORT_REASON_LABELS } from '@/constants/liveLabels';
+import { REPORT_REASON_LABELS } from '@/constants/labels';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useDismissReports, useSetPostStatus } from '@/services/posts';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ApiSchema } from '@/api/types';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
-import { REPORT_REASON_LABELS } from '@/constants/liveLabels';
+import { REPORT_REASON_LABELS } from '@/constants/labels';
 import { confirmBlock, useBlockMember } from '@/services/blocks';
 import { type Post, useDeletePost, useReportPost, useSetPostStatus } from '@/services/posts';
 import { useIsStaff, useProfile } from '@/services/profile';

@@ -10,7 +10,7 @@ import { TextField } from '@/components/inputs/TextField';
 import { OptionsField } from '@/components/polls/OptionsField';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { SURVEY_QUESTION_TYPE_LABELS } from '@/constants/liveLabels';
+import { SURVEY_QUESTION_TYPE_LABELS } from '@/constants/labels';
 import { useTheme } from '@/context/ThemeContext';
 import type { SurveyFormValues } from '@/schemas/surveys';
 

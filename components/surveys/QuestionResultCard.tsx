@@ -5,7 +5,7 @@ import { AppButton } from '@/components/buttons/AppButton';
 import { BarChart } from '@/components/polls/BarChart';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { RATING_LABELS } from '@/constants/liveLabels';
+import { RATING_LABELS } from '@/constants/labels';
 import { useTheme } from '@/context/ThemeContext';
 import { formatCount } from '@/utils/text';
 

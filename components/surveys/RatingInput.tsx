@@ -3,7 +3,7 @@ import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { StarIcon } from '@/components/ui/StarIcon';
-import { RATING_LABELS } from '@/constants/liveLabels';
+import { RATING_LABELS } from '@/constants/labels';
 import { useTheme } from '@/context/ThemeContext';
 import { playHaptic } from '@/utils/haptics';
 import { formatCount } from '@/utils/text';

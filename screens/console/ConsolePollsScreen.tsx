@@ -4,7 +4,7 @@ import { ConsoleListScreen } from '@/components/console/ConsoleListScreen';
 import { PollStatusButton } from '@/components/polls/PollStatusButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
-import { POLL_STATUS_TAGS } from '@/constants/liveLabels';
+import { POLL_STATUS_TAGS } from '@/constants/labels';
 import { useSessionOptions } from '@/hooks/useSessionOptions';
 import type { StackScreenProps } from '@/navigators/types';
 import { useEventPolls } from '@/services/polls';

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { Tag, TagRow } from '@/components/ui/Tag';
-import { POLL_STATUS_TAGS } from '@/constants/liveLabels';
+import { POLL_STATUS_TAGS } from '@/constants/labels';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSessionOptions } from '@/hooks/useSessionOptions';

@@ -10,7 +10,7 @@ import { TextField } from '@/components/inputs/TextField';
 import { createQuestionValues, QuestionBuilder } from '@/components/surveys/QuestionBuilder';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { SURVEY_QUESTION_TYPE_LABELS } from '@/constants/liveLabels';
+import { SURVEY_QUESTION_TYPE_LABELS } from '@/constants/labels';
 import { useTheme } from '@/context/ThemeContext';
 import type { StackScreenProps } from '@/navigators/types';
 import { surveyFormSchema, type SurveyFormValues } from '@/schemas/surveys';
