@@ -89,7 +89,9 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   // Leaving waits for the render in which the guard is off.
   useDiscardGuard((isDirty || isUploading) && !completion);
   const leaveScreen = useEffectEvent(() => completion?.leaveScreen());
-  useEffect(() => leaveScreen(), [completion]);
+  useEffect(() => {
+    leaveScreen();
+  }, [completion]);
 
   const submitForm = form.handleSubmit(async (values) => {
     Keyboard.dismiss();
