@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { FIELD_LIMITS } from '@/api/generated/limits';
 import { AppButton } from '@/components/buttons/AppButton';
 import { IconAction } from '@/components/buttons/IconAction';
+import { FieldGroupCard } from '@/components/forms/FieldGroupCard';
 import { TextField, URL_INPUT_PROPS } from '@/components/inputs/TextField';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/context/ThemeContext';
 import type { SponsorFormValues } from '@/schemas/content';
 
@@ -15,11 +14,10 @@ export function SponsorLinksField({ control }: { control: Control<SponsorFormVal
   return (
     <View style={tw`gap-3`}>
       {fields.map(({ id }, index) => (
-        <Card key={id} style={tw`gap-4 pt-1`}>
-          <View style={tw`-mb-3 -mr-2.5 flex-row items-center`}>
-            <AppText variant="overline" color="primary" role="heading" style={tw`flex-1`}>
-              Link {index + 1}
-            </AppText>
+        <FieldGroupCard
+          key={id}
+          title={`Link ${index + 1}`}
+          actions={
             <IconAction
               icon="trash-outline"
               label={`Remove link ${index + 1}`}
@@ -27,7 +25,8 @@ export function SponsorLinksField({ control }: { control: Control<SponsorFormVal
               color="error"
               onPress={() => remove(index)}
             />
-          </View>
+          }
+        >
           <TextField
             control={control}
             name={`links.${index}.label`}
@@ -41,7 +40,7 @@ export function SponsorLinksField({ control }: { control: Control<SponsorFormVal
             placeholder="https://"
             {...URL_INPUT_PROPS}
           />
-        </Card>
+        </FieldGroupCard>
       ))}
       {fields.length < FIELD_LIMITS.SponsorInput.links && (
         <AppButton

@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { FIELD_LIMITS } from '@/api/generated/limits';
 import { AppButton } from '@/components/buttons/AppButton';
 import { IconAction } from '@/components/buttons/IconAction';
+import { FieldGroupCard } from '@/components/forms/FieldGroupCard';
 import { ChoiceField } from '@/components/inputs/ChoiceField';
 import { SwitchField } from '@/components/inputs/SwitchField';
 import { TextField } from '@/components/inputs/TextField';
 import { OptionsField } from '@/components/polls/OptionsField';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { SURVEY_QUESTION_TYPE_LABELS } from '@/constants/labels';
 import { useTheme } from '@/context/ThemeContext';
 import type { SurveyFormValues } from '@/schemas/surveys';
@@ -35,34 +34,37 @@ export function QuestionBuilder({
   return (
     <View style={tw`gap-3`}>
       {fields.map(({ id }, index) => (
-        <Card key={id} style={tw`gap-4 pt-1`}>
-          <View style={tw`-mb-3 -mr-2.5 flex-row items-center`}>
-            <AppText variant="overline" color="primary" role="heading" style={tw`flex-1`}>
-              Question {index + 1}
-            </AppText>
-            <IconAction
-              icon="arrow-up"
-              label={`Move question ${index + 1} up`}
-              size={20}
-              isDisabled={index === 0}
-              onPress={() => swap(index, index - 1)}
-            />
-            <IconAction
-              icon="arrow-down"
-              label={`Move question ${index + 1} down`}
-              size={20}
-              isDisabled={index === fields.length - 1}
-              onPress={() => swap(index, index + 1)}
-            />
-            <IconAction
-              icon="trash-outline"
-              label={`Remove question ${index + 1}`}
-              size={20}
-              color="error"
-              isDisabled={fields.length === 1}
-              onPress={() => remove(index)}
-            />
-          </View>
+        <FieldGroupCard
+          key={id}
+          title={`Question ${index + 1}`}
+          actions={
+            <>
+              {' '}
+              <IconAction
+                icon="arrow-up"
+                label={`Move question ${index + 1} up`}
+                size={20}
+                isDisabled={index === 0}
+                onPress={() => swap(index, index - 1)}
+              />
+              <IconAction
+                icon="arrow-down"
+                label={`Move question ${index + 1} down`}
+                size={20}
+                isDisabled={index === fields.length - 1}
+                onPress={() => swap(index, index + 1)}
+              />
+              <IconAction
+                icon="trash-outline"
+                label={`Remove question ${index + 1}`}
+                size={20}
+                color="error"
+                isDisabled={fields.length === 1}
+                onPress={() => remove(index)}
+              />
+            </>
+          }
+        >
           <TextField control={control} name={`questions.${index}.prompt`} label="Question" />
           <ChoiceField
             control={control}
@@ -74,7 +76,7 @@ export function QuestionBuilder({
             <OptionsField control={control} name={`questions.${index}.options`} label="Answers" />
           )}
           <SwitchField control={control} name={`questions.${index}.isRequired`} label="Required" />
-        </Card>
+        </FieldGroupCard>
       ))}
       {fields.length < FIELD_LIMITS.SurveyInput.questions && (
         <AppButton

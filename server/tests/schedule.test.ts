@@ -1,6 +1,4 @@
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { notifications } from '../src/db/schema/notifications.ts';
 import { agendaItems } from '../src/db/schema/schedule.ts';
 import {
   createTestEvent,
@@ -9,6 +7,7 @@ import {
   createTestStaff,
   getTimeFromNow,
 } from './support/factories.ts';
+import { listNotificationTitles } from './support/networking.ts';
 import { database } from './support/testServer.ts';
 
 const staff = await createTestStaff();
@@ -32,14 +31,6 @@ async function createStarredSession(fields = {}) {
   const session = await createTestSession(event, fields);
   await member.api.put(`/agenda-items/${session.id}`).expect(204);
   return session;
-}
-
-async function listNotificationTitles() {
-  const rows = await database
-    .select()
-    .from(notifications)
-    .where(eq(notifications.userId, member.id));
-  return rows.map(({ payload }) => payload.title);
 }
 
 describe('the schedule', () => {
@@ -162,7 +153,7 @@ describe('changing a session', () => {
     const session = await createStarredSession({ title: 'Keynote' });
     await staff.api.patch(`/sessions/${session.id}`).send(changes).expect(200);
 
-    expect(await listNotificationTitles()).toEqual(expectedTitles);
+    expect(await listNotificationTitles(member)).toEqual(expectedTitles);
   });
 
   it('to a new start resets reminderSent', async () => {

@@ -4,7 +4,8 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../src/context.ts';
 import { events } from '../../src/db/schema/events.ts';
 import { sessions } from '../../src/db/schema/schedule.ts';
-import { DAY_MS, MINUTE_MS } from '../../src/utils/time.ts';
+import { addDaysToDate } from '../../src/modules/scheduleImport/dates.ts';
+import { MINUTE_MS } from '../../src/utils/time.ts';
 import { CONVENTION_TIME_ZONE, LIVE_SESSION_TITLE } from './scheduleData.ts';
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
@@ -12,8 +13,7 @@ const LIVE_SESSION_DURATION_MS = 90 * MINUTE_MS;
 
 /** Returns the calendar date, as yyyy-MM-dd, that is `dayOffset` days from `instant` in the zone. */
 export function getLocalDate(instant: Date, timeZone: string, dayOffset = 0): string {
-  const localMidnight = Date.parse(formatInTimeZone(instant, timeZone, 'yyyy-MM-dd'));
-  return new Date(localMidnight + dayOffset * DAY_MS).toISOString().slice(0, 10);
+  return addDaysToDate(formatInTimeZone(instant, timeZone, 'yyyy-MM-dd'), dayOffset);
 }
 
 /** Adds `dayCount` days to every date and instant in the rows of the given events. */
